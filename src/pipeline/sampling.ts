@@ -1,0 +1,16 @@
+export const SAMPLES_PER_SECOND = 15;
+export const SAMPLE_INTERVAL_MS = 1000 / SAMPLES_PER_SECOND;
+
+/** Camera timestamps wobble; without slack a frame a hair early would halve the rate. */
+const EARLY_SLACK_MS = 8;
+
+/** Returns a test that passes 15 frames a second, on average, from a source of any faster rate. */
+export function createSampleGate(): (t: number) => boolean {
+  let dueT = -Infinity;
+  return (t) => {
+    if (t < dueT - EARLY_SLACK_MS) return false;
+    // After a stall the schedule restarts, rather than catching up in a burst.
+    dueT = (t - dueT > SAMPLE_INTERVAL_MS ? t : dueT) + SAMPLE_INTERVAL_MS;
+    return true;
+  };
+}
