@@ -1,0 +1,2 @@
+export { files } from './files';
+export type { LocalFile, RangeReader, RangeWriter } from './types';
