@@ -1,0 +1,4 @@
+import { generate } from '../build/generate';
+import { runCommand } from './run-command';
+
+runCommand(generate);
