@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { haptics } from './haptics';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { useColors } from './theme';
+import { radius, space, stage } from './tokens';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface ButtonProps extends Omit<TouchableProps, 'onPress' | 'children'> {
+  label: string;
+  onPress: () => void;
+  kind?: 'primary' | 'secondary' | 'quiet' | 'danger';
+  icon?: IconName;
+  /** Shows that the button's work is under way, and ignores presses until it is over. */
+  busy?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  kind = 'primary',
+  icon,
+  busy,
+  style,
+  ...props
+}: ButtonProps): ReactNode {
+  const colors = useColors();
+  const [color, backgroundColor, borderColor] = {
+    primary: [stage.ink, stage.bulb, stage.bulb],
+    secondary: [colors.text, colors.surface, colors.line],
+    quiet: [colors.accent, 'transparent', 'transparent'],
+    danger: [colors.danger, colors.surface, colors.danger],
+  }[kind];
+
+  const press = () => {
+    if (busy) return;
+    haptics.tap();
+    onPress();
+  };
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      {...props}
+      onPress={press}
+      style={[styles.button, { backgroundColor, borderColor }, style]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={color} />
+      ) : (
+        icon && <Icon name={icon} size={20} color={color} />
+      )}
+      <Text variant="label" center style={[styles.label, { color }]}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.s,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+    borderRadius: radius.tight,
+    borderWidth: 1,
+  },
+  label: { flexShrink: 1 },
+});
