@@ -1,0 +1,2 @@
+export { pickVideo } from './pick-video';
+export type { PickedVideo } from './types';
