@@ -6,14 +6,18 @@ declare module '*.tflite' {
   export default asset;
 }
 declare module '*.html' {
-  export { default } from '*.tflite';
+  const asset: number;
+  export default asset;
 }
 declare module '*.png' {
-  export { default } from '*.tflite';
+  const asset: number;
+  export default asset;
 }
 declare module '*.ttf' {
-  export { default } from '*.tflite';
+  const asset: number;
+  export default asset;
 }
 declare module '*.wasm' {
-  export { default } from '*.tflite';
+  const asset: number;
+  export default asset;
 }

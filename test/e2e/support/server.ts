@@ -2,7 +2,8 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { serveApp, type AppServer } from '@tools/serve/serve-app';
+import type { AppServer } from '@tools/serve/listen';
+import { serveApp } from '@tools/serve/serve-app';
 
 import { openDemoBackend } from '../../../server/demo';
 
