@@ -1,0 +1,3 @@
+import type { Restart } from './contract';
+
+export const restart: Restart = () => location.assign('/');
