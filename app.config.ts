@@ -52,7 +52,7 @@ const config: ExpoConfig = {
       backgroundColor: stage.velvet,
     },
     permissions: permissions('CAMERA', 'RECORD_AUDIO'),
-    // Libraries and Expo's template ask for these. The system's picker needs none of them.
+    // Libraries and Expo's template ask for these. The app uses none of them.
     blockedPermissions: permissions(
       'READ_EXTERNAL_STORAGE',
       'READ_MEDIA_VISUAL_USER_SELECTED',

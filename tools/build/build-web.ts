@@ -5,6 +5,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
+import { loadProjectEnv } from '@expo/env';
 import { glob } from 'tinyglobby';
 
 import { BACKEND_PATH } from '../serve/serve-app';
@@ -23,6 +24,7 @@ interface Options {
 
 /** Makes the production web app in `outDir`, unless what is there was made from the same inputs. */
 export async function buildWeb({ outDir, env }: Options): Promise<void> {
+  loadProjectEnv('.', { mode: 'production', silent: true });
   const settings = {
     EXPO_PUBLIC_BACKEND_URL: process.env.EXPO_PUBLIC_BACKEND_URL ?? BACKEND_PATH,
     ...env,

@@ -3,11 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 import { glob } from 'tinyglobby';
 
-const INPUTS = [
-  '*.{js,json,ts}',
-  '.env*',
-  '{assets,public,src,test/payments,tools/build,tools/generate}/**',
-];
+const INPUTS = ['*.{js,json,ts}', '{assets,public,src,test/payments,tools}/**'];
 const NOT_INPUTS = ['public/generated', '**/*.test.*'];
 const SETTINGS = /^(EXPO_PUBLIC_|PAYMENT_STAND_IN$)/;
 

@@ -1,3 +1,5 @@
+import { loadProjectEnv } from '@expo/env';
+
 import { openDemoBackend } from '../../server/demo';
 import { generate } from '../build/generate';
 import { runExpo } from '../build/run-bin';
@@ -11,6 +13,7 @@ const BACKEND_PORT = 7388;
 // Runs one of Expo's development commands, beside a demo backend unless another is named.
 runCommand(async (args) => {
   await generate();
+  loadProjectEnv('.', { mode: 'development', silent: true });
   if (process.env.EXPO_PUBLIC_BACKEND_URL) return runExpo(args);
   const backend = await openDemoBackend(DEMO_DATA_DIR);
   const server = await listen(backend.app, BACKEND_PORT);
