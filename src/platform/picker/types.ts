@@ -2,7 +2,7 @@ import type { LocalFile } from '../files';
 
 export interface PickedVideo extends LocalFile {
   /** Frees the app's copy. The album's original is never touched. */
-  release(): Promise<void>;
+  release: () => Promise<void>;
 }
 
 /**

@@ -1,0 +1,1 @@
+export { ClipsScreen as default } from '@/features/clips/clips-screen';
