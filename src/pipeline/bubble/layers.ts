@@ -23,7 +23,7 @@ export interface Sprite extends Point, Size {
 export const RIM = 22;
 
 /** The tail's picture points down from its root, the middle of its top edge. */
-export const TAIL_SIZE: Size = { width: 44, height: 64 };
+export const TAIL_SIZE: Size = { width: 44, height: 68 };
 
 /** How far inside the body's edge the tail's root lies. No body is lower than twice this. */
 export const TAIL_ROOT_DEPTH = 24;

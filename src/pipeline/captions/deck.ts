@@ -21,7 +21,10 @@ export function deal(
   memory: DeckMemory,
   roll: (count: number) => number,
 ): { template: CaptionTemplate; memory: DeckMemory } {
-  const isRoundOver = deck.every(({ id }) => memory.dealt.includes(id));
+  // Cats and dogs share the `any` lines, so one's new round can put back what the other just said.
+  const isRoundOver = deck.every(
+    ({ id }) => memory.dealt.includes(id) || memory.recent.includes(id),
+  );
   const dealt = isRoundOver
     ? memory.dealt.filter((id) => !deck.some((template) => template.id === id))
     : memory.dealt;

@@ -35,15 +35,14 @@ export interface VoiceOptions {
   templates: CaptionTemplate[];
   /** A whole number. */
   seed: number;
-  memory?: DeckMemory;
-  onDeal?: (memory: DeckMemory) => void;
+  /** Read before each line and replaced after it, so that several voices can share one. */
+  memory?: { current: DeckMemory };
 }
 
 export function createVoice(options: VoiceOptions): Voice {
-  const { pet, locale, templates, onDeal } = options;
+  const { pet, locale, templates, memory = { current: FRESH_MEMORY } } = options;
   const personality = pet.personality ?? DEFAULT_PERSONALITY;
   const chance = mersenne(options.seed);
-  let memory = options.memory ?? FRESH_MEMORY;
 
   function deckFor(posture: PostureClass, seenSpecies: Species): CaptionTemplate[] {
     const matching = templates.filter(
@@ -67,9 +66,8 @@ export function createVoice(options: VoiceOptions): Voice {
     personality,
     say(posture, seenSpecies) {
       const roll = (count: number) => uniformInt(chance, 0, count - 1);
-      const dealt = deal(deckFor(posture, seenSpecies), memory, roll);
-      memory = dealt.memory;
-      onDeal?.(memory);
+      const dealt = deal(deckFor(posture, seenSpecies), memory.current, roll);
+      memory.current = dealt.memory;
       return lineOf(dealt.template, seenSpecies);
     },
     linesFor: (posture, seenSpecies) =>

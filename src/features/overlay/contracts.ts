@@ -1,0 +1,3 @@
+import type { BubblePainter } from '@/pipeline/bubble/painter';
+
+export type StartPainter = () => Promise<BubblePainter>;

@@ -1,0 +1,16 @@
+/** Real Skia, through CanvasKit. That starts asynchronously, so it arrives with the first file read. */
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+import { loadSkia } from '../../support/skia';
+
+export const Skia = {
+  Data: {
+    /** As on a phone, it takes a URL and not a path. */
+    async fromURI(uri: string) {
+      const { Data, ...rest } = (await loadSkia()).skia;
+      Object.assign(Skia, rest);
+      return Data.fromBytes(readFileSync(fileURLToPath(uri)));
+    },
+  },
+};
