@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Children, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { haptics } from './haptics';
 import { Icon, type IconName } from './icon';
@@ -13,6 +13,8 @@ interface ButtonProps extends Omit<TouchableProps, 'onPress' | 'children'> {
   onPress: () => void;
   kind?: 'primary' | 'secondary' | 'quiet' | 'danger';
   icon?: IconName;
+  /** Leaves the label to screen readers. */
+  iconOnly?: boolean;
   /** Shows that the button's work is under way, and ignores presses until it is over. */
   busy?: boolean;
 }
@@ -22,6 +24,7 @@ export function Button({
   onPress,
   kind = 'primary',
   icon,
+  iconOnly,
   busy,
   style,
   ...props
@@ -53,10 +56,21 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={20} color={color} />
       )}
-      <Text variant="label" center style={[styles.label, { color }]}>
-        {label}
-      </Text>
+      {!iconOnly && (
+        <Text variant="label" center style={[styles.label, { color }]}>
+          {label}
+        </Text>
+      )}
     </Touchable>
+  );
+}
+
+/** Buttons side by side, or one above the other when their labels need the room. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (button) => button && <View style={styles.cell}>{button}</View>)}
+    </View>
   );
 }
 
@@ -73,4 +87,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   label: { flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  cell: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

@@ -1,5 +1,6 @@
 // npm run strings [-- FEATURE...]: brings the .po files up to date with the source, and compiles them.
 import { LOCALES } from '../../src/pipeline/types';
+import { runCommand } from '../commands/run-command';
 import compileStrings from '../generate/strings';
 import { nameOf, openCatalogues } from './catalogues';
 
@@ -25,7 +26,4 @@ async function main(names: string[]): Promise<void> {
   await compileStrings();
 }
 
-main(process.argv.slice(2)).catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runCommand(main);

@@ -15,7 +15,7 @@ const stored = createCollection({
   schema: z.partial(settingsSchema),
 });
 
-export const settingsReady: Promise<void> = stored.ready;
+export const useSettingsLoaded = (): boolean => stored.useStore((state) => state.loaded);
 
 export const useSettings = create<Settings>(() => DEFAULT_SETTINGS);
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
 import type { Character, Coat } from './coats';
 import { Line, Mirrored, Oval, Puff } from './shapes';
@@ -64,8 +64,15 @@ export function Paw({ coat, x, y }: PawProps): ReactNode {
   );
 }
 
-/** A raised foreleg. `d` runs from the shoulder to the paw at `x`, `y`, which it leaves out. */
-export function Arm({ coat, d, x, y }: PawProps & { d: string }): ReactNode {
+interface ArmProps extends PawProps {
+  /** The path from the shoulder, without its last point, which is the paw. */
+  d: string;
+  /** Where the toes point, in degrees clockwise from the right. */
+  toes: number;
+}
+
+/** A raised foreleg. */
+export function Arm({ coat, d, x, y, toes }: ArmProps): ReactNode {
   const path = `${d} ${x} ${y}`;
   return (
     <>
@@ -73,6 +80,9 @@ export function Arm({ coat, d, x, y }: PawProps & { d: string }): ReactNode {
       <Oval at={[x, y, 11.5]} fill={coat.shade} />
       <Line d={path} color={coat.fur} width={16} />
       <Oval at={[x, y, 10]} fill={coat.light} />
+      <G transform={`translate(${x} ${y}) rotate(${toes})`}>
+        <Line d="M4-3.5h5M4 3.5h5" color={coat.shade} width={1.8} />
+      </G>
     </>
   );
 }

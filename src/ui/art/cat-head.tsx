@@ -29,9 +29,7 @@ const tabby = ({ mark }: Coat) => (
 );
 
 const MARKINGS: Record<Personality, (coat: Coat) => ReactNode> = {
-  sassy: ({ shade }) => (
-    <Path d="M0-14C10-14 12 2 24 12Q34 36 0 38-34 36-24 12C-12 2-10-14 0-14z" fill={shade} />
-  ),
+  sassy: () => null,
   shy: tabby,
   dramatic: ({ light }) => (
     <Path

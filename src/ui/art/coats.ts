@@ -20,7 +20,7 @@ const coat = (fur: string, shade: string, light: string, mark: string): Coat => 
 /** Each personality is played by an animal of its own. */
 export const COATS: Record<Species, Record<Personality, Coat>> = {
   cat: {
-    sassy: coat('#FFF1DE', '#E6C9B4', '#FFFFFF', '#B98A78'), // Siamese
+    sassy: coat('#FFF1DE', '#E6C9B4', '#FFFFFF', '#B98A78'), // Birman
     shy: coat('#CFCBE0', '#ADA6C6', '#FFFFFF', '#9890B5'), // grey kitten
     dramatic: coat('#6E6688', '#534B6B', '#FFF8EE', '#6E6688'), // tuxedo
     lazy: coat('#FFAE52', '#EB8F35', '#FFF0D6', '#DB7425'), // ginger tabby

@@ -79,8 +79,8 @@ const BREEDS: Record<Personality, Breed> = {
         <Path d="M-7-44H7Q4-8 20 12H-20Q-4-8-7-44z" fill={light} />
         <Line d="M-15-33q15-6 30 0M-10-26q10-4 20 0" color={shade} width={2.5} />
         <Mirrored>
-          <Oval at={[20, 31, 19]} fill={shade} />
-          <Oval at={[18, 28, 19]} fill={light} />
+          <Oval at={[21, 30, 20]} fill={shade} />
+          <Oval at={[20, 27, 20]} fill={light} />
         </Mirrored>
       </>
     ),

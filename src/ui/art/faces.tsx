@@ -75,11 +75,11 @@ export const FACES: Record<Personality, Face> = {
         <ShiningEye x={-22} r={10.5} />
         <ShiningEye x={22} r={10.5} />
         <Mirrored>
-          <Line d="M15-21q6 5 14 5" width={2.6} />
+          <Line d="M18-21q7 0 12 5" width={2.2} />
         </Mirrored>
       </>
     ),
-    mouth: () => <Line d="M0-5v4M-7 2q4 2 7-3 3 5 7 3" width={2.4} />,
+    mouth: () => <Line d="M0-5v4M-8 0q4 5 8-1 4 6 8 1" width={2.4} />,
   },
   dramatic: {
     eyes: () => (

@@ -23,7 +23,7 @@ export const POSES: Record<Personality, Pose> = {
         <Oval key={x} at={[x, 134 - (x * x) / 55, 4.8]} fill={gels.sassy} />
       ))}
       <G transform="translate(-2 77) rotate(-8)">{head}</G>
-      <Arm coat={coat} d="M-22 146C-42 164-54 150-56 134Q-60 126" x={-70} y={132} />
+      <Arm coat={coat} d="M-22 146C-42 164-54 150-56 134Q-60 126" x={-70} y={134} toes={115} />
       <Sparkle at={[78, 40, 11]} />
       <Sparkle at={[90, 62, 6]} fill={gels.sassy} />
       <Sparkle at={[-88, 104, 7]} />
@@ -59,11 +59,11 @@ export const POSES: Record<Personality, Pose> = {
       />
       <Path d="M-24 116C-48 134-58 164-62 190H62C66 160 50 130 24 116z" fill={PAINT.capeLining} />
       <Torso coat={coat} />
-      <Arm coat={coat} d="M24 140Q56 144" x={78} y={116} />
+      <Arm coat={coat} d="M24 140Q56 144" x={78} y={116} toes={-55} />
       <Line d="M-28 118Q0 138 28 118" color={stage.onAir} width={9} />
       <Oval at={[0, 130, 6]} fill={stage.bulb} />
       <G transform="translate(6 76) rotate(13)">{head}</G>
-      <Arm coat={coat} d="M-26 138C-78 122-72 62" x={-24} y={43} />
+      <Arm coat={coat} d="M-26 138C-76 124-70 66" x={-24} y={46} toes={-15} />
       <Line d="M-54 193l40 4" color={PAINT.leaf} />
       <Path d="M-38 194q2-12 14-10-3 10-14 10z" fill={PAINT.leaf} />
       <Puff at={[-60, 191, 10]} fill={gels.sassy} />
@@ -77,9 +77,9 @@ export const POSES: Record<Personality, Pose> = {
       <Line d="M-76 182H76" color={PAINT.cushionShade} width={28} />
       <Line d="M-78 173H78" color={PAINT.cushion} width={24} />
       <G transform="translate(18 -28)">{tail}</G>
-      <Path d="M-20 172V120C10 96 78 100 80 150Q80 172 58 172z" fill={coat.fur} />
-      <Line d="M36 110q6 8 4 18M52 115q5 7 2 15" color={coat.mark} width={6} />
-      <Oval at={[58, 155, 21, 17]} fill={coat.shade} />
+      <Path d="M-20 172V120C10 96 78 100 80 150Q80 172 58 172z" fill={coat.shade} />
+      <Path d="M20 105C42 104 62 111 73 126Q46 142 20 126z" fill={coat.mark} />
+      <Oval at={[58, 155, 22, 18]} fill={coat.fur} />
       <Paw coat={coat} x={46} y={169} />
       <Line d="M-58 160q-8 8-8 22" color={coat.fur} width={18} />
       <Paw coat={coat} x={-66} y={185} />
@@ -96,7 +96,7 @@ export const POSES: Record<Personality, Pose> = {
       <StandingLeg coat={coat} x={-13} />
       <Line d="M-29 116Q0 128 29 116L2 146z" color={PAINT.leaf} width={5} solid />
       <G transform="translate(-4 78) rotate(-13)">{head}</G>
-      <Arm coat={coat} d="M24 146Q58 152" x={60} y={110} />
+      <Arm coat={coat} d="M24 146Q58 152" x={57} y={106} toes={-150} />
       <Line d="M68 30c0-16 23-15 22-1-1 9-12 8-13 18" color={gels.curious} width={5.5} />
       <Oval at={[76, 58, 3.5]} fill={gels.curious} />
     </>
@@ -107,8 +107,8 @@ export const POSES: Record<Personality, Pose> = {
       <G transform="scale(1.14 1)">
         <Torso coat={coat} />
       </G>
-      <Arm coat={coat} d="M34 134C50 166 10 166" x={-22} y={158} />
-      <Arm coat={coat} d="M-34 134C-52 168-6 164" x={24} y={149} />
+      <Arm coat={coat} d="M34 134C50 166 10 166" x={-22} y={158} toes={180} />
+      <Arm coat={coat} d="M-34 134C-52 168-6 164" x={24} y={151} toes={-20} />
       <G transform="translate(0 88)">{head}</G>
       <Mirrored>
         <Line d="M0 136l13-6v12z" color={gels.grumpy} width={4} solid />

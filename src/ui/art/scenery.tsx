@@ -1,21 +1,26 @@
 import { useId, type ReactNode } from 'react';
-import { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { stage } from '../tokens';
-import { Oval } from './shapes';
+import { Line, Oval } from './shapes';
 
 /** The set is drawn in a figure's units, about x = 0, and is wider than any view of it. */
-export const SET = { left: -720, width: 1440, top: -200, hem: 166, bottom: 400 } as const;
+const SET = { left: -720, width: 1440, top: -400, hem: 166, bottom: 400 } as const;
 
 const FOLD = 36;
-const folds = (draw: (x: number) => string): string =>
-  Array.from({ length: SET.width / FOLD }, (_, fold) => draw(SET.left + fold * FOLD)).join('');
+const repeat = (pitch: number, draw: (x: number) => string): string =>
+  Array.from({ length: SET.width / pitch }, (_, i) => draw(SET.left + i * pitch)).join('');
 
-const DRAPES = folds((x) => `M${x} ${SET.top}V${SET.hem}q${FOLD / 2} 9 ${FOLD} 0V${SET.top}z`);
-const CREASES = folds(
+const DRAPES = repeat(
+  FOLD,
+  (x) => `M${x} ${SET.top}V${SET.hem}q${FOLD / 2} 9 ${FOLD} 0V${SET.top}z`,
+);
+const CREASES = repeat(
+  FOLD,
   (x) => `M${x - 1} ${SET.top}L${x - 5} ${SET.hem + 2}l5-2 5 2L${x + 1} ${SET.top}z`,
 );
-const SHEEN = folds(
+const SHEEN = repeat(
+  FOLD,
   (x) => `M${x + 17} ${SET.top}L${x + 12} ${SET.hem + 4}h11L${x + 19} ${SET.top}z`,
 );
 
@@ -54,11 +59,11 @@ export function Curtain(): ReactNode {
 /** A cone of coloured light, and the pool of `reach` units either side that it makes on the floor. */
 export function Spotlight({ gel, reach }: { gel: string; reach: number }): ReactNode {
   const beam = useId();
-  const cone = (half: number) => `M0-150L${half} 192H${-half}z`;
+  const cone = (half: number) => `M0-230L${half} 192H${-half}z`;
   return (
     <>
       <Defs>
-        <LinearGradient id={beam} x1={0} y1={-90} x2={0} y2={192} gradientUnits="userSpaceOnUse">
+        <LinearGradient id={beam} x1={0} y1={-140} x2={0} y2={192} gradientUnits="userSpaceOnUse">
           <Stop offset={0} stopColor={gel} stopOpacity={0.7} />
           <Stop offset={1} stopColor={gel} stopOpacity={0.1} />
         </LinearGradient>
@@ -67,5 +72,33 @@ export function Spotlight({ gel, reach }: { gel: string; reach: number }): React
       <Path d={cone(reach * 0.7)} fill={`url(#${beam})`} opacity={0.5} />
       <Oval at={[0, 192, reach, 19]} fill={gel} />
     </>
+  );
+}
+
+const SWAG = 72;
+const SWAGS = repeat(SWAG, (x) => `M${x} 0v22q${SWAG / 2} 40 ${SWAG} 0V0z`);
+const SWAG_FOLDS = repeat(
+  SWAG,
+  (x) => `M${x} 10q${SWAG / 2} 38 ${SWAG} 0M${x} 0q${SWAG / 2} 32 ${SWAG} 0`,
+);
+const SWAG_TRIM = repeat(SWAG, (x) => `M${x} 22q${SWAG / 2} 40 ${SWAG} 0`);
+
+export const VALANCE_HEIGHT = 52;
+
+/** The gold-trimmed swags along the top of a big stage. Drawn in points, so it is the same on all. */
+export function Valance(): ReactNode {
+  return (
+    <Svg
+      aria-hidden
+      width="100%"
+      height={VALANCE_HEIGHT}
+      viewBox={`${SET.left} 0 ${SET.width} ${VALANCE_HEIGHT}`}
+      preserveAspectRatio="xMidYMin slice"
+    >
+      <Path d={SWAGS} fill={stage.night} opacity={0.45} transform="translate(0 8)" />
+      <Path d={SWAGS} fill={stage.velvetLight} />
+      <Line d={SWAG_FOLDS} color={stage.velvet} />
+      <Line d={SWAG_TRIM} color={stage.bulb} width={2.5} />
+    </Svg>
   );
 }

@@ -1,0 +1,1 @@
+export { PetEditorScreen as default } from '@/features/pets/editor/pet-editor-screen';

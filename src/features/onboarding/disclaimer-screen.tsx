@@ -1,0 +1,38 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { changeSettings } from '@/features/settings/store';
+import { APP_NAME } from '@/ui/app-name';
+import type { Guest } from '@/ui/art/pet-figure';
+import { PetStage } from '@/ui/art/pet-stage';
+import { Button } from '@/ui/button';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+
+import { Disclaimer } from './disclaimer';
+
+const HOSTS: Guest[] = [
+  { species: 'cat', personality: 'sassy' },
+  { species: 'dog', personality: 'curious' },
+];
+
+export function DisclaimerScreen(): ReactNode {
+  const { t } = useLingui();
+  const accept = () => changeSettings({ disclaimerAccepted: true });
+  return (
+    <Screen
+      title={APP_NAME}
+      back={false}
+      footer={<Button label={t`I understand`} onPress={accept} />}
+    >
+      <PetStage guests={HOSTS} proscenium says={t`Finally, my own show.`} style={styles.stage} />
+      <Text role="heading" aria-level={2} variant="heading" caps>
+        {t`Your pet strikes a pose. We add the words.`}
+      </Text>
+      <Disclaimer />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ stage: { flexGrow: 1, minHeight: 200, maxHeight: 460 } });

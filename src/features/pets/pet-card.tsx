@@ -1,0 +1,104 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { changeSettings } from '@/features/settings/store';
+import { asTyped } from '@/i18n/as-typed';
+import { gelOf } from '@/ui/art/pet-figure';
+import { PetStage } from '@/ui/art/pet-stage';
+import { haptics } from '@/ui/haptics';
+import { IconButton } from '@/ui/icon-button';
+import { Reveal } from '@/ui/motion';
+import { Strap } from '@/ui/strap';
+import { Text } from '@/ui/text';
+import { OnStage } from '@/ui/theme';
+import { space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+import type { Pet } from './store';
+import { usePetMenu } from './use-pet-menu';
+import { usePetSummary } from './use-pet-summary';
+
+/** The active pet, on the big stage. */
+export function Headliner({ pet, height }: { pet: Pet; height: number }): ReactNode {
+  const summary = usePetSummary()(pet);
+  return (
+    <PetCard pet={pet}>
+      <PetStage
+        guests={[pet]}
+        proscenium
+        style={{ minHeight: height }}
+        strap={
+          <Reveal key={pet.id} from="left">
+            <Strap size="name" label={pet.name} detail={summary} gel={gelOf(pet)} />
+          </Reveal>
+        }
+      />
+    </PetCard>
+  );
+}
+
+export const SupportingAct = memo(function SupportingAct({
+  pet,
+  columns,
+}: {
+  pet: Pet;
+  columns: number;
+}) {
+  const summary = usePetSummary()(pet);
+  return (
+    <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+      <PetCard pet={pet}>
+        <PetStage
+          guests={[pet]}
+          style={{ aspectRatio: columns > 1 ? 0.86 : 1.1 }}
+          strap={<Strap label={pet.name} gel={gelOf(pet)} />}
+        />
+        <Text variant="caption" tone="muted" style={styles.summary}>
+          {summary}
+        </Text>
+      </PetCard>
+    </View>
+  );
+});
+
+function PetCard({ pet, children }: { pet: Pet; children: ReactNode }): ReactNode {
+  const { t } = useLingui();
+  const summary = usePetSummary()(pet);
+  const openMenu = usePetMenu(pet);
+  const name = asTyped(pet.name);
+
+  function goLive(): void {
+    haptics.tap();
+    void changeSettings({ activePetId: pet.id });
+    router.navigate('/live');
+  }
+
+  return (
+    <View>
+      <Touchable
+        aria-label={`${pet.name}, ${summary}`}
+        accessibilityHint={t`Open camera`}
+        onPress={goLive}
+        onLongPress={openMenu}
+      >
+        {children}
+      </Touchable>
+      <OnStage>
+        <IconButton
+          icon="more"
+          label={t`Edit or delete ${name}`}
+          onPress={openMenu}
+          style={styles.more}
+        />
+      </OnStage>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { paddingHorizontal: space.m / 2, paddingTop: space.m },
+  summary: { paddingTop: space.xs },
+  more: { position: 'absolute', top: 0, right: space.xs },
+});
