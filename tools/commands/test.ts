@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 
+import { postgresBin } from '@test/backend/postgres';
 import { browserPath } from '@test/e2e/support/browser';
 import { missingForFootage } from '@test/support/footage';
 
@@ -24,7 +25,11 @@ runCommand(async (args) => {
   const outcomes: Outcome[] = [];
   for (const stage of stages) outcomes.push(...(await STAGES[stage]()));
 
-  const missing = [...(browserPath ? [] : ['Chrome or Chromium']), ...missingForFootage];
+  const missing = [
+    ...(browserPath ? [] : ['Chrome or Chromium']),
+    ...(postgresBin ? [] : ['PostgreSQL']),
+    ...missingForFootage,
+  ];
   console.log(`\n${summaryOf(outcomes, missing)}`);
   const allowed = values.all ? ['passed'] : ['passed', 'skipped'];
   if (!outcomes.every(({ status }) => allowed.includes(status))) process.exitCode = 1;
