@@ -1,0 +1,48 @@
+import { useEffect, useState } from 'react';
+import { createStore, type StoreApi } from 'zustand';
+
+import { useVoice } from '@/features/overlay/use-voice';
+import type { Pet } from '@/features/pets/store';
+import { useLocale, useSettings } from '@/features/settings/store';
+import {
+  type CaptionDirector,
+  type CaptionStatus,
+  createCaptionDirector,
+} from '@/pipeline/captions/director';
+import type { Sample, Size } from '@/pipeline/types';
+
+import { MAX_RECORDING_MS } from './use-recording';
+
+export interface LiveCaptions {
+  /** Null until the pet's lines have loaded. */
+  director: CaptionDirector | null;
+  status: CaptionStatus;
+  /** A store, so that 15 samples a second render only what shows them. */
+  latestSample: StoreApi<Sample | null>;
+  feed(sample: Sample, picture: Size): void;
+}
+
+export function useLiveCaptions(pet: Pet): LiveCaptions {
+  const voice = useVoice(pet, useLocale());
+  const frequency = useSettings((settings) => settings.frequency);
+  const [director, setDirector] = useState<CaptionDirector | null>(null);
+  const [status, setStatus] = useState<CaptionStatus>(null);
+  const [latestSample] = useState(() => createStore<Sample | null>(() => null));
+
+  if (voice && !director) {
+    setDirector(createCaptionDirector({ voice, frequency, keepMs: 1.5 * MAX_RECORDING_MS }));
+  }
+  useEffect(() => {
+    if (voice) director?.setVoice(voice);
+    director?.setFrequency(frequency);
+  }, [director, voice, frequency]);
+
+  function feed(sample: Sample, picture: Size): void {
+    if (!director) return;
+    director.feed(sample, picture);
+    setStatus(director.status());
+    latestSample.setState(sample, true);
+  }
+
+  return { director, status, latestSample, feed };
+}
