@@ -1,0 +1,43 @@
+/** fast-tflite over LiteRT.js, so the real models run. After HybridTfliteModel.cpp. */
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+export const tflite = { loads: 0, refusesToLoad: false };
+
+export async function loadTensorflowModel({ url }: { url: string }, delegates: string[]) {
+  // Required here, so that tests which never open the camera do not load the runtime.
+  const { loadAndCompile, Tensor }: typeof import('@litertjs/core') =
+    jest.requireActual('@litertjs/core');
+  await jest.requireActual<typeof import('@tools/node/models')>('@tools/node/models').loadRuntime();
+
+  // A delegate may refuse a model, and here every one does.
+  if (tflite.refusesToLoad || delegates.length > 0) {
+    throw new Error('Failed to create TFLite interpreter!');
+  }
+  const bytes = new Uint8Array(readFileSync(fileURLToPath(url)));
+  const model = await loadAndCompile(bytes, { accelerator: 'wasm' });
+  tflite.loads++;
+  let output: Float32Array | undefined;
+  let isRunning = false;
+
+  return {
+    async run(inputs: ArrayBuffer[]) {
+      if (inputs.some(ArrayBuffer.isView)) throw new Error('Object is not an ArrayBuffer');
+      if (isRunning) throw new Error('An interpreter was used by two threads at once');
+      const tensors = model.getInputDetails().map(({ dtype, shape }, index) => {
+        const data = new (dtype === 'uint8' ? Uint8Array : Float32Array)(inputs[index]);
+        return new Tensor(data, Array.from(shape));
+      });
+      isRunning = true;
+      await new Promise(setImmediate);
+      const [result] = await model.run(tensors);
+      isRunning = false;
+
+      // Every run answers in the same buffer.
+      const values = result.toTypedArray();
+      (output ??= new Float32Array(values.length)).set(values);
+      for (const tensor of [...tensors, result]) tensor.delete();
+      return [output.buffer];
+    },
+  };
+}
