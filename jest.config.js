@@ -15,19 +15,31 @@ const common = {
   setupFilesAfterEnv: ['<rootDir>/test/jest/setup.ts'],
 };
 
-const transform = {
-  '\\.mjs$': 'babel-jest',
-  '\\.(tflite|wasm|html|ttf)$': '<rootDir>/test/jest/asset-transformer.js',
-};
+const SCRIPTS = '\\.[jt]sx?$';
+
+function transforms(babelOptions) {
+  // Jest runs CommonJS, in which it cannot follow an import().
+  const plugins = ['@babel/plugin-transform-dynamic-import'];
+  const babel = ['babel-jest', { ...babelOptions, plugins }];
+  return {
+    [SCRIPTS]: babel,
+    '\\.mjs$': babel,
+    '\\.(tflite|wasm|html|ttf)$': '<rootDir>/test/jest/asset-transformer.js',
+  };
+}
 
 function phone(displayName, { watchPlugins, ...preset }) {
+  const {
+    [SCRIPTS]: [, babelOptions],
+    ...ofImages
+  } = preset.transform;
   return {
     ...preset,
     ...common,
     displayName,
     testMatch: ['**/*.test.tsx'],
     resolver: '<rootDir>/test/jest/phone-resolver.js',
-    transform: { ...transform, ...preset.transform },
+    transform: { ...transforms(babelOptions), ...ofImages },
     setupFilesAfterEnv: ['<rootDir>/test/jest/phone-setup.ts', ...common.setupFilesAfterEnv],
   };
 }
@@ -41,7 +53,7 @@ module.exports = {
       displayName: 'node',
       testMatch: ['**/*.test.ts'],
       moduleNameMapper: expoPreset.moduleNameMapper,
-      transform: { ...transform, '\\.[jt]sx?$': 'babel-jest' },
+      transform: transforms(),
     },
     phone('ios', getIOSPreset()),
     phone('android', getAndroidPreset()),

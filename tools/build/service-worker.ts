@@ -10,7 +10,8 @@ export async function writeServiceWorker(dist: string): Promise<void> {
     swDest: path.join(dist, 'service-worker.js'),
     globDirectory: dist,
     globPatterns: ['**/*'],
-    globIgnores: ['**/*.gz', 'metadata.json'],
+    // In place of the default, which would leave out fonts that came from node_modules.
+    globIgnores: ['**/*.gz'],
     maximumFileSizeToCacheInBytes: 32 * 2 ** 20,
     dontCacheBustURLsMatching: HASHED_FILES,
     // Metro adds a query to an asset's address.

@@ -36,7 +36,7 @@ export const offlineCopy: OfflineCopy = {
     workbox.register().catch(tryAgainLater);
     // An installed app can stay open for weeks without the page load at which browsers look.
     document.addEventListener('visibilitychange', () => {
-      if (!document.hidden) workbox.update().catch(tryAgainLater);
+      if (document.visibilityState === 'visible') workbox.update().catch(tryAgainLater);
     });
   },
 

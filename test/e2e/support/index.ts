@@ -48,8 +48,12 @@ export function requireShared(): void {
   test.skip(missingForFootage.length > 0, `needs ${missingForFootage.join(' and ')}`);
 }
 
-/** Airplane mode, once the app has kept its files. Needs `test.use({ serviceWorkers: 'allow' })`. */
-export async function goOffline(page: Page): Promise<void> {
+/** Waits until the app has kept its files. Needs `test.use({ serviceWorkers: 'allow' })`. */
+export async function offlineCopyKept(page: Page): Promise<void> {
   await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+}
+
+export async function goOffline(page: Page): Promise<void> {
+  await offlineCopyKept(page);
   await page.context().setOffline(true);
 }
