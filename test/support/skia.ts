@@ -10,7 +10,7 @@ import { BUBBLE_FONTS } from '@tools/generate/bubbles';
 /** Real Skia in Node, with the fonts that the browser build has. */
 export async function loadSkia() {
   await LoadSkiaWeb();
-  const skia = JsiSkApi(global.CanvasKit) as SkiaApi;
+  const skia = JsiSkApi(global.CanvasKit) as unknown as SkiaApi;
   const typefaces = Object.values(BUBBLE_FONTS).map((font) =>
     typefaceOf(skia, skia.Data.fromBytes(readFileSync(font))),
   );

@@ -1,13 +1,14 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { templatesOf } from '@/pipeline/captions/templates';
+import { templatesOf, type CaptionFile } from '@/pipeline/captions/templates';
 import type { CaptionTemplate, Locale } from '@/pipeline/types';
 
 const FOLDER = path.join(__dirname, '../../assets/captions');
 
 export function readTemplates(locales: readonly Locale[]): CaptionTemplate[] {
-  return [...new Set(locales)].flatMap((locale) =>
-    templatesOf(locale, JSON.parse(readFileSync(path.join(FOLDER, `${locale}.json`), 'utf8'))),
-  );
+  return [...new Set(locales)].flatMap((locale) => {
+    const json = readFileSync(path.join(FOLDER, `${locale}.json`), 'utf8');
+    return templatesOf(locale, JSON.parse(json) as CaptionFile);
+  });
 }

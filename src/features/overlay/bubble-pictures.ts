@@ -13,7 +13,10 @@ export function loadPainter(): Promise<BubblePainter> {
     starting = import('./start-painter')
       .then(({ startPainter }) => startPainter())
       .then(remembering);
-    starting.catch(() => (starting = undefined));
+    starting.catch((error: unknown) => {
+      console.warn('The bubble painter did not start', error);
+      starting = undefined;
+    });
   }
   return starting;
 }

@@ -8,14 +8,14 @@ import type {
 } from '@shopify/react-native-skia';
 
 import type { Personality, Point, Size } from '../types';
-import { TAIL_SIZE, type BubblePictures } from './layers';
+import { TAIL_SIZE, type BubblePictures, type Layer } from './layers';
 import { layOutBubble, LINE_HEIGHT, type BubbleLayout } from './layout';
 import { EM, type Lettering, type SkiaApi } from './lettering';
 import { GELS, INK } from './palette';
 import { STYLES, type Mark } from './styles';
 
-/** Enough for the sharpest phones, and more than an export needs. */
-const PIXELS_PER_POINT = 3;
+/** Words need 3 on the sharpest phones. The back is a plain edge, and encoding is the slow part. */
+const PIXELS_PER_POINT: Record<Layer, number> = { back: 2, tail: 3, front: 3 };
 /** From a line's middle down to its baseline. */
 const BASELINE_EMS = 0.35;
 
@@ -25,19 +25,19 @@ const STROKE: PaintStyle.Stroke = 1;
 const ROUND_CAP: StrokeCap.Round = 1;
 const ROUND_JOIN: StrokeJoin.Round = 1;
 
+type Drawing = (canvas: SkCanvas) => void;
+
 export type BubblePainter = (text: string, personality: Personality) => BubblePictures;
 
 /** Paints on the processor, so the pixels do not depend on a device's graphics driver. */
 export function createBubblePainter(skia: SkiaApi, lettering: Lettering): BubblePainter {
-  function picture(size: Size, origin: Point, draw: (canvas: SkCanvas) => void): string {
-    const surface = skia.Surface.Make(
-      size.width * PIXELS_PER_POINT,
-      size.height * PIXELS_PER_POINT,
-    );
+  function picture(layer: Layer, size: Size, origin: Point, draw: Drawing): string {
+    const density = PIXELS_PER_POINT[layer];
+    const surface = skia.Surface.Make(size.width * density, size.height * density);
     if (!surface) throw new Error('No memory to paint a bubble');
     const canvas = surface.getCanvas();
     canvas.clear(skia.Color('transparent'));
-    canvas.scale(PIXELS_PER_POINT, PIXELS_PER_POINT);
+    canvas.scale(density, density);
     canvas.translate(origin.x, origin.y);
     draw(canvas);
     const image = surface.makeImageSnapshot();
@@ -95,16 +95,18 @@ export function createBubblePainter(skia: SkiaApi, lettering: Lettering): Bubble
     const half = centreOf(layout.body);
     const body = style.body(half);
 
-    const tilted = (draw: (canvas: SkCanvas) => void) =>
-      picture(layout.size, centreOf(layout.size), (canvas) => {
+    const tilted = (layer: Layer, draw: Drawing) =>
+      picture(layer, layout.size, centreOf(layout.size), (canvas) => {
         canvas.rotate(style.tiltDegrees, 0, 0);
         draw(canvas);
       });
-    const back = tilted((canvas) => drawMarks(canvas, [{ path: body, color: INK, outline }]));
-    const tail = picture(TAIL_SIZE, { x: TAIL_SIZE.width / 2, y: 0 }, (canvas) =>
+    const back = tilted('back', (canvas) =>
+      drawMarks(canvas, [{ path: body, color: INK, outline }]),
+    );
+    const tail = picture('tail', TAIL_SIZE, { x: TAIL_SIZE.width / 2, y: 0 }, (canvas) =>
       drawMarks(canvas, [{ path: style.tail, color, outline }]),
     );
-    const front = tilted((canvas) => {
+    const front = tilted('front', (canvas) => {
       drawMarks(canvas, [{ path: body, color }]);
       canvas.save();
       withPath(body, (path) => canvas.clipPath(path, INTERSECT, true));
