@@ -1,0 +1,33 @@
+import type { Sample } from '@/pipeline/types';
+import type { ModelFrame } from '@/pipeline/vision/models';
+import { workerPort } from '../ports';
+import { connect } from '../protocol';
+import { failAs, VideoError } from '../video-error';
+import type { ReaderCalls } from './serve-reader';
+
+export interface CanvasFrame extends Omit<ModelFrame, 'rgb'> {
+  rgba: Uint8Array;
+}
+
+/** The models, on a thread of their own, for one video. Stopping it gives their memory back. */
+export interface ReaderThread {
+  /** Takes the frame's pixels away. Frames are read in the order given. */
+  read(frame: CanvasFrame): Promise<Sample>;
+  stop(): void;
+}
+
+/** `assets` is whatever the worker's own loader needs. */
+export function startReaderThread<Assets>(worker: Worker, assets: Promise<Assets>): ReaderThread {
+  const thread = connect<ReaderCalls<unknown>>(workerPort(worker), {});
+  worker.addEventListener('error', (event) => {
+    thread.$close(new VideoError('interrupted', { cause: event.message }));
+  });
+  const loaded = assets.then((all) => thread.load(all)).catch(failAs('interrupted'));
+  // A thread that was only warmed up has nobody to tell yet.
+  loaded.catch(() => {});
+
+  return {
+    read: ({ rgba, ...frame }) => loaded.then(() => thread.read(frame, rgba)),
+    stop: () => worker.terminate(),
+  };
+}
