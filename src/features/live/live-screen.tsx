@@ -7,6 +7,7 @@ import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { PetSwitcherSheet } from '@/features/pets/pet-switcher-sheet';
 import { type Pet, useActivePet } from '@/features/pets/store';
 import { LanguageSheet } from '@/features/settings/language-sheet';
+import { useWarmUp } from '@/features/shell/use-warm-up';
 import { haptics } from '@/ui/haptics';
 import { PageTitle } from '@/ui/page-title';
 import { OnStage } from '@/ui/theme';
@@ -29,6 +30,7 @@ const LOW_WINDOW = 500;
 
 export function LiveScreen(): ReactNode {
   const pet = useActivePet();
+  useWarmUp();
   if (!pet) return <Redirect href="/" />;
   return (
     <OnStage>
