@@ -7,14 +7,14 @@ import { createBrowserLettering } from './browser-lettering.web';
 import type { StartPainter } from './contracts';
 
 export const startPainter: StartPainter = async () => {
-  // CanvasKit is compiled here because LoadSkiaWeb, once its own download fails, never tries again.
+  // CanvasKit is fetched here because LoadSkiaWeb, once its own download fails, never tries again.
   const [canvasKit, ...fonts] = await Promise.all([
-    WebAssembly.compileStreaming(download('canvaskit.wasm')),
+    download('canvaskit.wasm').then((response) => response.blob()),
     ...['bubble.ttf', 'emoji.woff2'].map(async (name) => (await download(name)).arrayBuffer()),
   ]);
-  await LoadSkiaWeb({
-    instantiateWasm: (imports, done) => WebAssembly.instantiate(canvasKit, imports).then(done),
-  });
+  const canvasKitUrl = URL.createObjectURL(canvasKit);
+  await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
+  URL.revokeObjectURL(canvasKitUrl);
   const { Skia } = await import('@shopify/react-native-skia');
 
   const typefaces = fonts.map((font) =>
