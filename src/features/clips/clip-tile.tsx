@@ -19,7 +19,7 @@ export const ClipTile = memo(function ClipTile({ clip }: { clip: Clip }): ReactN
   const { name, gel, day, dayAndTime } = useCredits(clip);
   const thumbnail = useStoredFile(clip.thumbnailUri);
   const length = clockTime(clip.durationMs);
-  const head = clip.cover ?? CENTRE;
+  const crop = clip.cover ?? CENTRE;
 
   return (
     <Touchable
@@ -34,8 +34,7 @@ export const ClipTile = memo(function ClipTile({ clip }: { clip: Clip }): ReactN
             accessibilityLabel=""
             // A copy in the disk cache would outlive the clip.
             cachePolicy="memory"
-            // The crop keeps the head, and the bubble above it.
-            contentPosition={{ left: `${100 * head.x}%`, top: `${60 * head.y}%` }}
+            contentPosition={{ left: `${100 * crop.x}%`, top: `${100 * crop.y}%` }}
             style={StyleSheet.absoluteFill}
           />
         )}

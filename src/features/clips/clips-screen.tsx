@@ -41,6 +41,7 @@ function Grid({ all }: { all: Clip[] }): ReactNode {
   return (
     <FlatList
       key={columns}
+      testID="clip-grid"
       data={all}
       numColumns={columns}
       renderItem={renderItem}

@@ -6,7 +6,7 @@ import { requirePremium, useIsPremium } from '@/features/premium/gate';
 import { saveToAlbum } from '@/platform/album';
 import type { LocalFile } from '@/platform/files';
 import { sharing } from '@/platform/share';
-import { Button } from '@/ui/button';
+import { Button, ButtonRow } from '@/ui/button';
 import { confirm } from '@/ui/dialog';
 import { showToast } from '@/ui/toast';
 
@@ -44,7 +44,7 @@ export function SendButtons({ file, name }: { file: LocalFile; name: string }): 
   }
 
   return (
-    <>
+    <ButtonRow>
       <Button
         icon={isPremium ? 'share' : 'lock'}
         label={t`Share`}
@@ -58,6 +58,6 @@ export function SendButtons({ file, name }: { file: LocalFile; name: string }): 
         busy={busy === 'save'}
         onPress={() => send('save')}
       />
-    </>
+    </ButtonRow>
   );
 }

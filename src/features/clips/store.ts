@@ -14,7 +14,7 @@ const clipSchema = z.object({
   thumbnailUri: z.string().check(z.regex(/^clips\/[\w-]+\.jpg$/)),
   durationMs: z.number().check(z.nonnegative()),
   createdAt: z.iso.datetime(),
-  /** The caption that the thumbnail shows, and where its speaker's head is. */
+  /** The caption that the thumbnail shows, and where its square crop lies, from 0 to 1. */
   cover: z.optional(z.object({ text: z.string(), x: z.number(), y: z.number() })),
 });
 

@@ -1,12 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ClipViewer } from '@/features/clips/clip-viewer';
 import { clips, useClip } from '@/features/clips/store';
 import { useIsPremium } from '@/features/premium/gate';
 import { Button } from '@/ui/button';
 import { goBack } from '@/ui/go-back';
+import { space, TOUCH_TARGET } from '@/ui/tokens';
 
 import { ExportProgress } from './export-progress';
 import { ExportSetback } from './export-setback';
@@ -39,7 +41,13 @@ function Export({ id }: { id: string }): ReactNode {
 
   if (clip) {
     const toClips = (
-      <Button kind="quiet" icon="clips" label={t`Clips`} onPress={() => router.replace('/clips')} />
+      <Button
+        kind="quiet"
+        icon="clips"
+        label={t`Clips`}
+        onPress={() => router.replace('/clips')}
+        style={styles.inHeader}
+      />
     );
     return <ClipViewer clip={clip} title={t`Saved to Clips`} actions={toClips} />;
   }
@@ -50,3 +58,7 @@ function Export({ id }: { id: string }): ReactNode {
   const cancel = job.source === 'live' ? () => setSetback({ kind: 'cancelled' }) : goBack;
   return <ExportProgress job={job} onSetback={setSetback} onCancel={cancel} />;
 }
+
+const styles = StyleSheet.create({
+  inHeader: { minHeight: TOUCH_TARGET, paddingHorizontal: space.s },
+});

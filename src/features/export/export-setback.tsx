@@ -59,7 +59,6 @@ export function ExportSetback({ job, setback, onRetry }: ExportSetbackProps): Re
 
   return (
     <Screen dark title={t`Export`} footer={footer}>
-      {setback.kind === 'failed' && <Notice tone="error" message={t(causeOf(setback.error))} />}
       <EmptyState
         icon={setback.kind === 'failed' ? 'warning' : 'pause'}
         title={t`Export stopped`}
@@ -68,7 +67,9 @@ export function ExportSetback({ job, setback, onRetry }: ExportSetbackProps): Re
             ? t`Your recording is safe. You can also finish it later, from the home screen.`
             : undefined
         }
-      />
+      >
+        {setback.kind === 'failed' && <Notice tone="error" message={t(causeOf(setback.error))} />}
+      </EmptyState>
     </Screen>
   );
 }

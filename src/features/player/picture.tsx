@@ -1,10 +1,26 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
 
 import { Player } from '@/platform/player';
+import { Curtain } from '@/ui/art/scenery';
 import { radius, space } from '@/ui/tokens';
 
 import type { Playback } from './playback';
+
+/** Takes the place of black bars, where the video's shape is not the screen's. */
+const BACKDROP = (
+  <Svg
+    aria-hidden
+    width="100%"
+    height="100%"
+    viewBox="-180 -100 360 260"
+    preserveAspectRatio="none"
+    style={{ position: 'absolute', opacity: 0.6 }}
+  >
+    <Curtain />
+  </Svg>
+);
 
 interface PictureProps {
   uri: string;
@@ -20,6 +36,7 @@ export function Picture({ uri, playback, strap, children }: PictureProps): React
   const { attach, events, toggle } = playback;
   return (
     <View style={styles.screen}>
+      {BACKDROP}
       <Player uri={uri} ref={attach} {...events} />
       <View
         onStartShouldSetResponder={() => true}

@@ -16,6 +16,7 @@ import type { Voice } from '@/pipeline/captions/voice';
 import type { LocalFile } from '@/platform/files';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
+import { useLeaveGuard } from '@/ui/use-leave-guard';
 
 import { AnalysisProgress } from './analysis-progress';
 import type { CaptionEdit } from './caption-edits';
@@ -27,7 +28,6 @@ import { chooseVideo } from './open-album';
 import { PostureTrack } from './posture-track';
 import { useAnalysis } from './use-analysis';
 import { useCaptionEdits } from './use-caption-edits';
-import { useEditsGuard } from './use-edits-guard';
 import { VideoNotices } from './video-notices';
 
 export interface CaptionEditorProps {
@@ -53,7 +53,10 @@ export function CaptionEditor({ video, info, pet, voice }: CaptionEditorProps): 
 
   const [exported, setExported] = useState({ id: '', history: [] as CaptionEdit[] });
   const isInClip = useClip(exported.id) !== undefined && exported.history === history;
-  const unlessEditsMatter = useEditsGuard(history.length > 0 && !isInClip);
+  const guard = useLeaveGuard(history.length > 0 && !isInClip, {
+    title: t`Discard your caption edits?`,
+    message: t`They are kept only in an exported clip.`,
+  });
 
   function exportClip(): void {
     if (!requirePremium()) return;
@@ -87,7 +90,7 @@ export function CaptionEditor({ video, info, pet, voice }: CaptionEditorProps): 
     <PlayerScreen
       title={t`Video Caption`}
       actions={
-        <IconButton icon="album" label={t`Album`} onPress={() => unlessEditsMatter(chooseVideo)} />
+        <IconButton icon="album" label={t`Album`} onPress={() => guard(() => void chooseVideo())} />
       }
       footer={mainAction()}
     >

@@ -1,4 +1,5 @@
 import { BUBBLE_MS, indexAt } from '@/pipeline/captions/timeline';
+import { LOST_AFTER_MS } from '@/pipeline/sampling';
 import type { ShownCaption, Timeline } from '@/pipeline/types';
 
 /** By then a bubble has popped up, so it can be read on a paused picture. */
@@ -6,9 +7,6 @@ export const POPPED_MS = 450;
 
 /** No caption is added that would last, or would leave another to last, less than this. */
 export const MIN_CAPTION_MS = 600;
-
-/** With no head for this long, the pet has left the picture. */
-const GONE_MS = 2000;
 
 /** Puts a caption at `t`, in place of any that starts there, or with null takes that one away. */
 export interface CaptionEdit {
@@ -41,10 +39,10 @@ export function openingAt(
   durationMs: number,
 ): Opening | 'no-pet' | 'crowded' {
   const seen = indexAt(heads, playheadMs);
-  if (seen < 0 || playheadMs - heads[seen].t >= GONE_MS) return 'no-pet';
+  if (seen < 0 || playheadMs - heads[seen].t >= LOST_AFTER_MS) return 'no-pet';
 
   // The caption keeps within this one stay of the pet in view.
-  const staysAfter = (i: number): boolean => heads[i + 1]?.t - heads[i]?.t < GONE_MS;
+  const staysAfter = (i: number): boolean => heads[i + 1]?.t - heads[i]?.t < LOST_AFTER_MS;
   let [first, last] = [seen, seen];
   while (staysAfter(first - 1)) first -= 1;
   while (staysAfter(last)) last += 1;
@@ -59,5 +57,5 @@ export function openingAt(
   }
 
   const { x, y } = heads[seen];
-  return { t, endT: Math.min(t + BUBBLE_MS, heads[last].t + GONE_MS), anchor: { x, y } };
+  return { t, endT: Math.min(t + BUBBLE_MS, heads[last].t + LOST_AFTER_MS), anchor: { x, y } };
 }

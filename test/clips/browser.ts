@@ -1,0 +1,59 @@
+import { expect, type Page } from '@playwright/test';
+
+export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+type Upload = string | { name: string; mimeType: string; buffer: Buffer };
+
+export async function pick(page: Page, file: Upload, buttonName = 'Choose a video') {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, buttonName).click();
+  await (await chooser).setFiles(file);
+}
+
+export async function openVideo(page: Page, file: Upload) {
+  await page.goto('/video');
+  await pick(page, file);
+}
+
+export async function expectSaved(page: Page) {
+  await expect(page.getByRole('heading', { name: 'Saved to Clips' })).toBeVisible({
+    timeout: 120_000,
+  });
+}
+
+export async function exportVideo(page: Page, file: string) {
+  await openVideo(page, file);
+  await button(page, 'Export captioned clip').click();
+  await expectSaved(page);
+}
+
+export async function saveToAlbum(page: Page) {
+  const download = page.waitForEvent('download');
+  await button(page, 'Save to album').click();
+  return (await download).path();
+}
+
+/** Every file that the app stores, by path. */
+export async function storedFiles(page: Page) {
+  const found = await page.evaluate(async () => {
+    const urls: [string, string][] = [];
+    const folders = [
+      ['', await navigator.storage.getDirectory()] as [string, FileSystemDirectoryHandle],
+    ];
+    for (const [path, folder] of folders) {
+      for await (const entry of folder.values()) {
+        if (entry instanceof FileSystemDirectoryHandle)
+          folders.push([`${path}${entry.name}/`, entry]);
+        if (!(entry instanceof FileSystemFileHandle)) continue;
+        const reader = new FileReader();
+        reader.readAsDataURL(await entry.getFile());
+        await new Promise((read) => reader.addEventListener('loadend', read));
+        urls.push([path + entry.name, reader.result as string]);
+      }
+    }
+    return urls;
+  });
+  return Object.fromEntries(
+    found.map(([path, url]) => [path, Buffer.from(url.split(',')[1], 'base64')]),
+  );
+}

@@ -1,0 +1,49 @@
+import { GELS } from '@/pipeline/bubble/palette';
+
+import { ffmpeg } from '../media/ffmpeg';
+import { clipPath } from '../support/footage';
+
+/** When the dog is in view in `filmVisit`, in seconds, and where its head stays (model-labelled). */
+export const VISIT = { from: 1.5, to: 4.5, length: 8, head: { x: 0.46, top: 0.51 } };
+
+/** An upright phone video, with sound: an empty flat, a sitting spaniel, and the flat again. */
+export async function filmVisit(file: string) {
+  const { from, to, length } = VISIT;
+  const shot = (input: number, seconds: number) =>
+    `[${input}:v]fps=30,trim=duration=${seconds},scale=480:480,pad=480:854:0:374,setsar=1`;
+  const edit = `${shot(0, from)}[a];${shot(1, to - from)}[b];${shot(0, length - to)}[c];[a][b][c]concat=n=3,fps=30`;
+  await ffmpeg`-i ${clipPath('none-empty-flat')} -i ${clipPath('dog-spaniel-sit')}
+    -f lavfi -i ${`sine=duration=${length}`} -filter_complex ${edit} -map 2:a
+    -metadata location=+48.85+002.29/ -preset ultrafast -pix_fmt yuv420p -g 30 ${file}`;
+  return file;
+}
+
+const SIDE = 240;
+const FPS = 30;
+const SASSY = [...Buffer.from(GELS.sassy.slice(1), 'hex')];
+
+export interface Frame {
+  seconds: number;
+  /** The middle of what has the colour of a sassy bubble, from 0 to 1. */
+  bubble?: { x: number; y: number };
+  /** How much of the bottom row is bright, from 0 to 1. */
+  bottomRow: number;
+}
+
+/** Decodes a whole clip, and fails on any fault in it. */
+export async function framesOf(file: string): Promise<Frame[]> {
+  const filter = `fps=${FPS},scale=${SIDE}:${SIDE}`;
+  const rgb = await ffmpeg`-xerror -i ${file} -vf ${filter} -f rawvideo -pix_fmt rgb24 -`;
+  return Array.from({ length: rgb.length / (SIDE * SIDE * 3) }, (_, frame) => {
+    const sum = { count: 0, x: 0, y: 0, bottomRow: 0 };
+    for (let y = 0, at = frame * SIDE * SIDE * 3; y < SIDE; y += 1) {
+      for (let x = 0; x < SIDE; x += 1, at += 3) {
+        if (y === SIDE - 1 && rgb[at + 1] > 127) sum.bottomRow += 1 / SIDE;
+        if (SASSY.some((level, channel) => Math.abs(rgb[at + channel] - level) > 24)) continue;
+        Object.assign(sum, { count: sum.count + 1, x: sum.x + x / SIDE, y: sum.y + y / SIDE });
+      }
+    }
+    const bubble = sum.count > 8 ? { x: sum.x / sum.count, y: sum.y / sum.count } : undefined;
+    return { seconds: frame / FPS, bubble, bottomRow: sum.bottomRow };
+  });
+}
