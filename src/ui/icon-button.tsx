@@ -12,12 +12,12 @@ interface IconButtonProps extends Omit<TouchableProps, 'onPress' | 'children'> {
   onPress: () => void;
 }
 
-export function IconButton({ icon, label, onPress, style, ...props }: IconButtonProps): ReactNode {
+export function IconButton({ icon, label, style, ...props }: IconButtonProps): ReactNode {
   return (
     <Touchable
       aria-label={label}
       {...props}
-      onPress={() => onPress()}
+
       style={[styles.centred, style]}
     >
       <Icon name={icon} />

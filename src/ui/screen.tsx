@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { goBack } from './go-back';
@@ -40,6 +40,8 @@ function Page({ footer, scroll = true, scrollRef, children, ...header }: ScreenP
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            // Lets a keyboard scroll a page that has only text.
+            tabIndex={Platform.select({ web: 0 } as const)}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[layout.column, styles.scrolled]}
           >

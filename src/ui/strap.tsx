@@ -13,6 +13,8 @@ interface StrapProps {
   gel?: string;
   icon?: IconName;
   size?: 'chip' | 'name';
+  /** Makes a chip cream, as a name is, so that it stands out on a stage. */
+  bright?: boolean;
   onPress?: () => void;
   accessibilityLabel?: string;
 }
@@ -26,7 +28,7 @@ export function Strap({
 }: StrapProps): ReactNode {
   const bars = size === 'name' ? <NameBars {...props} /> : <ChipBar {...props} />;
   return onPress ? (
-    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.strap}>
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.strap}>
       {bars}
     </Touchable>
   ) : (
@@ -38,7 +40,7 @@ function NameBars({ label, detail, gel = stage.bulb, icon }: StrapProps): ReactN
   return (
     <>
       <Bar color={stage.cream} block={<GelBlock gel={gel} icon={icon} />}>
-        <Text variant="title" numberOfLines={2} style={styles.inked}>
+        <Text variant="title" style={styles.inked}>
           {label}
         </Text>
       </Bar>
@@ -53,14 +55,18 @@ function NameBars({ label, detail, gel = stage.bulb, icon }: StrapProps): ReactN
   );
 }
 
-function ChipBar({ label, detail, gel = stage.bulb, icon }: StrapProps): ReactNode {
+function ChipBar({ label, detail, gel = stage.bulb, icon, bright }: StrapProps): ReactNode {
+  const { text, muted } = bright ? palettes.light : palettes.dark;
   return (
-    <Bar color={palettes.dark.surface} block={<GelBlock gel={gel} icon={icon} />}>
-      <Text variant="small" numberOfLines={2} style={styles.chipLabel}>
+    <Bar
+      color={bright ? stage.cream : palettes.dark.surface}
+      block={<GelBlock gel={gel} icon={icon} />}
+    >
+      <Text variant="small" numberOfLines={2} style={[styles.chipLabel, { color: text }]}>
         {label}
       </Text>
       {detail ? (
-        <Text variant="caption" numberOfLines={2} style={styles.chipDetail}>
+        <Text variant="caption" numberOfLines={2} style={[styles.chipDetail, { color: muted }]}>
           {detail}
         </Text>
       ) : null}
@@ -112,6 +118,6 @@ const styles = StyleSheet.create({
   slant: { width: space.m, marginLeft: -1 },
   inked: { flexShrink: 1, color: stage.ink, paddingVertical: 2 },
   detail: { fontWeight: '600', paddingLeft: space.s },
-  chipLabel: { flexShrink: 1, color: stage.cream, fontWeight: '600', paddingVertical: 6 },
-  chipDetail: { flexShrink: 1, color: palettes.dark.muted },
+  chipLabel: { flexShrink: 1, fontWeight: '600', paddingVertical: 6 },
+  chipDetail: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import type { KeyboardEvent, ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -9,16 +10,35 @@ import {
 
 import { TOUCH_TARGET } from './tokens';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** What every control is built on: large enough for a thumb, and dimmed while it is pressed. */
-export function Touchable({ style, disabled, ...props }: TouchableProps): ReactNode {
+export function Touchable({
+  role = 'button',
+  style,
+  disabled,
+  onPress,
+  ...props
+}: TouchableProps): ReactNode {
+  // In a browser, Space presses only buttons. Keyboard users expect it of radios and switches too.
+  const keyboard = Platform.OS === 'web' &&
+    role !== 'button' &&
+    !disabled && {
+      onKeyDown(event: KeyboardEvent) {
+        if (event.key !== ' ') return;
+        event.preventDefault();
+        onPress?.();
+      },
+    };
   return (
     <Pressable
-      role="button"
+      role={role}
       disabled={disabled}
+      onPress={() => onPress?.()}
+      {...keyboard}
       {...props}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         styles.target,

@@ -16,7 +16,7 @@ export default async function compileStrings(): Promise<void> {
         catalogue.getTranslations(locale, { sourceLocale: 'en', fallbackLocales: {} }),
       ),
     );
-    const messages = Object.assign({}, ...parts.map((part) => part.messages));
+    const messages = Object.fromEntries(parts.flatMap((part) => Object.entries(part.messages)));
     const { source, errors } = createCompiledCatalog(locale, messages, { namespace: 'ts' });
     if (errors.length > 0) throw new Error(createCompilationErrorMessage(locale, errors));
     await writeFile(`${FOLDER}/${locale}.ts`, source);

@@ -2,39 +2,43 @@ import type { ReactNode } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 import { ClipPath, G, Mask, Path } from 'react-native-svg';
 
-import { PetFigure } from '../../src/ui/art/pet-figure';
-import { Curtain } from '../../src/ui/art/scenery';
+import { Torso } from '../../src/ui/art/body';
+import { COATS } from '../../src/ui/art/coats';
+import { PetHead } from '../../src/ui/art/pet-figure';
+import { Curtain, Spotlight } from '../../src/ui/art/scenery';
 import { Line, Mirrored, Oval } from '../../src/ui/art/shapes';
 import { gels, stage } from '../../src/ui/tokens';
 
-const BUBBLE = 'M40-92H74a22 22 0 0 1 0 44H58L38-32 42-48H40a22 22 0 0 1 0-44z';
+const BUBBLE = 'M-28-94H12a21 21 0 0 1 0 42H-2L-18-36-16-52H-28a21 21 0 0 1 0-42z';
 const dots = (fill: string) =>
-  [39, 57, 75].map((x) => <Oval key={x} at={[x, -70, 5.5]} fill={fill} />);
+  [-27, -8, 11].map((x) => <Oval key={x} at={[x, -73, 6]} fill={fill} />);
 
-/** The cat in the spotlight, about to say something. It lies within 122 of the origin. */
-const emblem = (
+/** The cat in the spotlight, about to say something. What matters lies within 105 of the origin. */
+const portrait = (
   <>
-    <Oval at={[0, 0, 102]} fill={stage.bulb} opacity={0.18} />
-    <Oval at={[0, 0, 92]} fill={stage.bulb} />
-    <ClipPath id="spotlight">
-      <Oval at={[0, 0, 92]} />
-    </ClipPath>
-    <G clipPath="url(#spotlight)">
-      <Oval at={[2, 22, 70, 58]} fill={gels.grumpy} opacity={0.7} />
-      <G transform="translate(-4 -77) scale(1.2)">
-        <PetFigure species="cat" personality="sassy" />
+    <G transform="scale(1.5)">
+      <Curtain />
+    </G>
+    <G transform="translate(6 -58) scale(1.3)">
+      <Spotlight gel={gels.sassy} reach={105} />
+      <Torso coat={COATS.cat.sassy} />
+      <Line d="M-28 119Q0 132 28 117" color={gels.sassy} width={8} />
+      <G transform="translate(-2 77) rotate(-8)">
+        <PetHead species="cat" personality="sassy" />
       </G>
     </G>
-    <Line d={BUBBLE} color={stage.velvetShade} width={8} solid />
-    <Path d={BUBBLE} fill={gels.sassy} />
+    <Path d={BUBBLE} fill={stage.bulb} />
     {dots(stage.ink)}
   </>
 );
 
-const onCurtain = (
+const medallion = (
   <>
-    <Curtain />
-    {emblem}
+    <Oval at={[0, 0, 122]} fill={stage.bulb} />
+    <ClipPath id="round">
+      <Oval at={[0, 0, 117]} />
+    </ClipPath>
+    <G clipPath="url(#round)">{portrait}</G>
   </>
 );
 
@@ -44,7 +48,7 @@ const silhouette = (
     <Mask id="features">
       <Path d={BUBBLE} fill="white" />
       {dots('black')}
-      <G transform="translate(-14 36) rotate(-8) scale(1.1)">
+      <G transform="translate(3 44) rotate(-8) scale(1.25)">
         <Oval at={[0, 0, 54, 42]} fill="white" />
         <Mirrored>
           <Line d="M12-32Q25-52 41-60Q49-38 46-14z" color="white" width={8} solid />
@@ -64,18 +68,19 @@ function icon(file: string, pixels: number, reach: number, shapes: ReactNode) {
     <svg width={pixels} height={pixels} viewBox={`${-reach} ${-reach} ${2 * reach} ${2 * reach}`}>
       {shapes}
     </svg>,
+    { identifierPrefix: file },
   );
   return `<div title="${file}">${svg}</div>`;
 }
 
 // Android may crop to 61% of an adaptive icon's width, and a browser to 80% of a maskable one's.
 document.body.innerHTML = [
-  icon('icon.png', 1024, 112, onCurtain),
-  icon('adaptive-foreground.png', 1024, 198, emblem),
-  icon('adaptive-monochrome.png', 1024, 210, silhouette),
-  icon('splash.png', 800, 132, emblem),
-  icon('favicon.png', 96, 102, emblem),
-  icon('pwa-192.png', 192, 112, onCurtain),
-  icon('pwa-512.png', 512, 112, onCurtain),
-  icon('pwa-maskable-512.png', 512, 156, onCurtain),
+  icon('icon.png', 1024, 112, portrait),
+  icon('adaptive-foreground.png', 1024, 172, portrait),
+  icon('adaptive-monochrome.png', 1024, 200, silhouette),
+  icon('splash.png', 800, 136, medallion),
+  icon('favicon.png', 96, 122, medallion),
+  icon('pwa-192.png', 192, 112, portrait),
+  icon('pwa-512.png', 512, 112, portrait),
+  icon('pwa-maskable-512.png', 512, 134, portrait),
 ].join('');

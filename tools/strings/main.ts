@@ -1,29 +1,47 @@
 // npm run strings [-- FEATURE...]: brings the .po files up to date with the source, and compiles them.
+// npm run strings -- --check: changes nothing, and fails on a missing or stale translation.
+import { parseArgs } from 'node:util';
+
 import { LOCALES } from '../../src/pipeline/types';
 import { runCommand } from '../commands/run-command';
 import compileStrings from '../generate/strings';
-import { nameOf, openCatalogues } from './catalogues';
+import { nameOf, openCatalogues, type Catalogue } from './catalogues';
+import { flawsOf, type Strings } from './flaws';
 
-async function main(names: string[]): Promise<void> {
-  const catalogues = await openCatalogues();
-  const known = catalogues.map(nameOf);
-  const unknown = names.find((name) => !known.includes(name));
-  if (unknown) throw new Error(`No catalogue is named "${unknown}". Try ${known.join(', ')}.`);
-
-  for (const catalogue of catalogues) {
-    if (names.length > 0 && !names.includes(nameOf(catalogue))) continue;
-    const made = await catalogue.make({
-      clean: true,
-      overwrite: true,
-      locale: [...LOCALES],
-      orderBy: 'message',
-    });
-    if (!made) throw new Error(`The source of "${nameOf(catalogue)}" could not be read.`);
-    const messages = Object.values(made).flatMap((locale) => Object.values(locale));
-    const missing = messages.filter(({ translation }) => !translation).length;
-    console.log(`${nameOf(catalogue)}: ${missing} translations missing`);
-  }
-  await compileStrings();
+async function stringsOf(catalogue: Catalogue): Promise<Strings> {
+  const name = nameOf(catalogue);
+  const source = await catalogue.collect();
+  if (!source) throw new Error(`The source of "${name}" could not be read.`);
+  return { name, source, locales: await catalogue.readAll() };
 }
 
-runCommand(main);
+runCommand(async (args) => {
+  const { values, positionals: names } = parseArgs({
+    args,
+    allowPositionals: true,
+    options: { check: { type: 'boolean' } },
+  });
+  const all = await openCatalogues();
+  const known = all.map(nameOf);
+  const unknown = names.find((name) => !known.includes(name));
+  if (unknown) throw new Error(`No catalogue is named "${unknown}". Try ${known.join(', ')}.`);
+  const catalogues = names.length > 0 ? all.filter((one) => names.includes(nameOf(one))) : all;
+
+  if (!values.check) {
+    for (const catalogue of catalogues) {
+      await catalogue.make({
+        clean: true,
+        overwrite: true,
+        locale: [...LOCALES],
+        orderBy: 'message',
+      });
+    }
+    await compileStrings();
+  }
+
+  const features = await Promise.all(catalogues.map(stringsOf));
+  const flaws = flawsOf(features);
+  if (values.check && flaws.length > 0) throw new Error(flaws.join('\n'));
+  const count = new Set(features.flatMap(({ source }) => Object.keys(source))).size;
+  console.log([...flaws, `${count} strings, ${flaws.length} translations to see to`].join('\n'));
+});

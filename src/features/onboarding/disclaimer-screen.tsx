@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { changeSettings } from '@/features/settings/store';
+import { useWarmUp } from '@/features/shell/use-warm-up';
 import { APP_NAME } from '@/ui/app-name';
 import type { Guest } from '@/ui/art/pet-figure';
 import { PetStage } from '@/ui/art/pet-stage';
@@ -19,6 +20,7 @@ const HOSTS: Guest[] = [
 
 export function DisclaimerScreen(): ReactNode {
   const { t } = useLingui();
+  useWarmUp();
   const accept = () => changeSettings({ disclaimerAccepted: true });
   return (
     <Screen
@@ -28,7 +30,9 @@ export function DisclaimerScreen(): ReactNode {
     >
       <PetStage guests={HOSTS} proscenium says={t`Finally, my own show.`} style={styles.stage} />
       <Text role="heading" aria-level={2} variant="heading" caps>
-        {t`Your pet strikes a pose. We add the words.`}
+        {t`Your pet strikes a pose.`}
+        {'\n'}
+        {t`We add the words.`}
       </Text>
       <Disclaimer />
     </Screen>

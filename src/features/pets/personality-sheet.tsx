@@ -7,7 +7,7 @@ import { PetAvatar } from '@/ui/art/pet-avatar';
 import { ChoiceRow, RowGroup } from '@/ui/row';
 import { Sheet, type SheetControl } from '@/ui/sheet';
 
-import { PERSONALITY_BLURBS } from './personality-blurbs';
+import { PERSONALITY_BLURBS } from './personality-words';
 import type { PetProfile } from './pet';
 
 interface PersonalitySheetProps extends SheetControl {

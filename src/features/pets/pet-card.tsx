@@ -11,23 +11,29 @@ import { haptics } from '@/ui/haptics';
 import { IconButton } from '@/ui/icon-button';
 import { Reveal } from '@/ui/motion';
 import { Strap } from '@/ui/strap';
-import { Text } from '@/ui/text';
+import { Text, useLargeText } from '@/ui/text';
 import { OnStage } from '@/ui/theme';
-import { space } from '@/ui/tokens';
+import { radius, space, stage } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
+import { GREETINGS } from './personality-words';
 import type { Pet } from './store';
 import { usePetMenu } from './use-pet-menu';
 import { usePetSummary } from './use-pet-summary';
 
+const SPEAKING_HEIGHT = 480;
+
 /** The active pet, on the big stage. */
 export function Headliner({ pet, height }: { pet: Pet; height: number }): ReactNode {
+  const { t } = useLingui();
   const summary = usePetSummary()(pet);
+  const hasRoomToSpeak = !useLargeText() && height >= SPEAKING_HEIGHT;
   return (
     <PetCard pet={pet}>
       <PetStage
         guests={[pet]}
         proscenium
+        says={hasRoomToSpeak ? t(GREETINGS[pet.personality ?? 'curious']) : null}
         style={{ minHeight: height }}
         strap={
           <Reveal key={pet.id} from="left">
@@ -53,7 +59,7 @@ export const SupportingAct = memo(function SupportingAct({
         <PetStage
           guests={[pet]}
           style={{ aspectRatio: columns > 1 ? 0.86 : 1.1 }}
-          strap={<Strap label={pet.name} gel={gelOf(pet)} />}
+          strap={<Strap bright label={pet.name} gel={gelOf(pet)} />}
         />
         <Text variant="caption" tone="muted" style={styles.summary}>
           {summary}
@@ -100,5 +106,12 @@ function PetCard({ pet, children }: { pet: Pet; children: ReactNode }): ReactNod
 const styles = StyleSheet.create({
   cell: { paddingHorizontal: space.m / 2, paddingTop: space.m },
   summary: { paddingTop: space.xs },
-  more: { position: 'absolute', top: 0, right: space.xs },
+  more: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    borderTopRightRadius: radius.tight,
+    borderBottomLeftRadius: radius.tight,
+    backgroundColor: stage.velvetShade,
+  },
 });

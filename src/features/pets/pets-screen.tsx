@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { UnfinishedRecordings } from '@/features/export/unfinished-recordings';
+import { useWarmUp } from '@/features/shell/use-warm-up';
 import { PetStage } from '@/ui/art/pet-stage';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -28,6 +29,7 @@ const addPet = () => router.navigate('/pet');
 export function PetsScreen(): ReactNode {
   const { t } = useLingui();
   const active = useActivePet();
+  useWarmUp();
 
   const actions = (
     <>

@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useSampleLine } from '@/features/overlay/use-sample-line';
-import { PERSONALITY_BLURBS } from '@/features/pets/personality-blurbs';
+import { PERSONALITY_BLURBS } from '@/features/pets/personality-words';
 import type { Pet } from '@/features/pets/store';
 import { useLocale } from '@/features/settings/store';
 import { PERSONALITY_LABELS } from '@/i18n/labels';
@@ -32,7 +32,7 @@ export function QuizResult({ pet }: { pet: Pet & { personality: Personality } })
           style={styles.stage}
           strap={
             <Reveal from="left">
-              <Strap label={pet.name} gel={gels[pet.personality]} />
+              <Strap bright label={pet.name} gel={gels[pet.personality]} />
             </Reveal>
           }
         />

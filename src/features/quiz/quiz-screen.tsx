@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import { MissingPet } from '@/features/pets/missing-pet';
 import { PersonalitySheet } from '@/features/pets/personality-sheet';
@@ -14,7 +14,6 @@ import { goBack } from '@/ui/go-back';
 import { GroupTitle } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { space } from '@/ui/tokens';
-import { useIsShort } from '@/ui/use-is-short';
 
 import { QuestionCard } from './question-card';
 import { QUESTIONS } from './questions';
@@ -27,6 +26,10 @@ interface Progress {
   answers: Personality[];
   result?: Personality;
 }
+
+/** The stage gets what height is left, if that is enough, once a question and its answers fit. */
+const QUESTION_HEIGHT = 650;
+const STAGE_HEIGHT = { min: 110, max: 240 };
 
 const START: Progress = { step: 0, answers: [] };
 
@@ -43,7 +46,7 @@ function Quiz({ title, pet }: { title: string; pet: Pet }): ReactNode {
   const [picking, setPicking] = useState(false);
   const [saving, setSaving] = useState(false);
   const page = useRef<ScrollView>(null);
-  const isShort = useIsShort();
+  const stageHeight = Math.min(STAGE_HEIGHT.max, useWindowDimensions().height - QUESTION_HEIGHT);
   const questions = QUESTIONS[pet.species];
 
   function answer(personality: Personality): void {
@@ -83,8 +86,12 @@ function Quiz({ title, pet }: { title: string; pet: Pet }): ReactNode {
       ) : (
         <>
           {/* The pet acts out the answer just given. */}
-          {!isShort && (
-            <PetStage species={pet.species} personality={answers[step - 1] ?? null} height={176} />
+          {stageHeight >= STAGE_HEIGHT.min && (
+            <PetStage
+              species={pet.species}
+              personality={answers[step - 1] ?? null}
+              height={stageHeight}
+            />
           )}
           <QuizProgress number={step + 1} count={questions.length} />
           <QuestionCard

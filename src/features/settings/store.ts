@@ -24,7 +24,9 @@ const unsaved = new Map<string, Partial<Settings>>();
 
 function publish(): void {
   const saved = Object.values(stored.useStore.getState().records);
-  useSettings.setState(Object.assign({}, DEFAULT_SETTINGS, ...saved, ...unsaved.values()));
+  const settings = { ...DEFAULT_SETTINGS };
+  Object.assign(settings, ...saved, ...unsaved.values());
+  useSettings.setState(settings);
 }
 stored.useStore.subscribe(publish);
 

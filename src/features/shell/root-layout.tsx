@@ -17,7 +17,7 @@ import { Providers } from './providers';
 import { useInterfaceLanguage } from './use-interface-language';
 
 void SplashScreen.preventAutoHideAsync();
-void followCrashReportSetting();
+followCrashReportSetting();
 
 export function RootLayout(): ReactNode {
   const ready = useReady();

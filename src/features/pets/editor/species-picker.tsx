@@ -45,6 +45,7 @@ export function SpeciesPicker({ value, personality, onChange }: SpeciesPickerPro
               style={styles.stage}
               strap={
                 <Strap
+                  bright={chosen}
                   label={t(SPECIES_LABELS[species])}
                   icon={chosen ? 'check' : undefined}
                   gel={chosen ? undefined : palettes.dark.muted}
@@ -66,5 +67,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.tight + RING,
     borderColor: 'transparent',
   },
-  stage: { aspectRatio: 0.86 },
+  stage: { aspectRatio: 0.8 },
 });
