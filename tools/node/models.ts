@@ -8,19 +8,28 @@ import type { ModelName, Models } from '@/pipeline/vision/models';
 import { compileModels } from '@/platform/models/litert';
 
 const nodeRequire = createRequire(__filename);
-let runtime: Promise<unknown> | undefined;
+let runtime: Promise<void> | undefined;
 
 /** LiteRT.js expects a worker's globals, so Node is given those that it uses. */
-export async function loadRuntime(): Promise<void> {
-  (globalThis as { navigator?: object }).navigator ??= {};
+async function startRuntime(): Promise<void> {
   Object.assign(globalThis, {
     self: globalThis,
     Module: { printErr: (line: string) => line.startsWith('ERROR') && console.error(line) },
     importScripts: (file: string) =>
       Object.assign(globalThis, { ModuleFactory: nodeRequire(file) as unknown }),
   });
-  const wasm = path.join(__dirname, '../../node_modules/@litertjs/core/wasm/');
-  await (runtime ??= loadLiteRt(wasm));
+  // It always looks for WebGPU, and prints a stack trace on finding none.
+  const { warn } = console;
+  console.warn = () => undefined;
+  try {
+    await loadLiteRt(path.join(__dirname, '../../node_modules/@litertjs/core/wasm/'));
+  } finally {
+    console.warn = warn;
+  }
+}
+
+export function loadRuntime(): Promise<void> {
+  return (runtime ??= startRuntime());
 }
 
 export function readModel(name: ModelName): Uint8Array {
