@@ -1,0 +1,100 @@
+"""Trains the detector: cells near a pet's centre give its box, and score how well they do."""
+
+import torch
+import torch.nn.functional as F
+from torch import Tensor, nn
+
+from bank import Bank
+from device import DEVICE, compiled, floats, half_precision
+from find_boxes import read_found
+from fit import Run, fit
+from networks import DETECTOR_SIDE, DETECTOR_STRIDE, Detector, cell_centres
+from pets import gather_pets
+from scenes import Scenes, pets_by_picture, plain_scenes, random_scenes
+
+CELLS = cell_centres(DETECTOR_SIDE // DETECTOR_STRIDE).to(DEVICE)
+HALF_CELL = DETECTOR_STRIDE / DETECTOR_SIDE
+PET_FREE_SHARE = 0.24
+
+
+def _decode(grid: Tensor) -> tuple[Tensor, Tensor, Tensor]:
+    cells = grid.float().flatten(2).mT
+    before, after = cells[..., 2:].clamp(max=2).exp().chunk(2, 2)
+    return cells[..., 0], cells[..., 1], torch.cat([CELLS - before, CELLS + after], 2)
+
+
+def _overlaps(a: Tensor, b: Tensor) -> tuple[Tensor, Tensor]:
+    """Intersection over union, plain and generalised."""
+    low, high = a.minimum(b), a.maximum(b)
+    shared = (low[..., 2:] - high[..., :2]).clamp(min=0).prod(-1)
+    union = (a[..., 2:] - a[..., :2]).prod(-1) + (b[..., 2:] - b[..., :2]).prod(-1).abs() - shared
+    hull = (high[..., 2:] - low[..., :2]).prod(-1) + 1e-6
+    plain = shared / (union + 1e-6)
+    return plain, plain - (hull - union) / hull
+
+
+def _loss(grid: Tensor, scenes: Scenes) -> Tensor:
+    pet, dog, boxes = _decode(grid)
+    first, second = scenes.boxes[:, None].chunk(2, 3)
+    core = ((second - first) * 0.2).clamp(min=HALF_CELL * 1.3)
+    distance = ((CELLS[:, None] - (first + second) / 2).abs() / core).amax(3)
+    distance, nearest = distance.masked_fill(scenes.shown[:, None] < 0.2, 9).min(2)
+    near = distance < 1
+    # Small pets own few cells, so each of theirs counts for more.
+    weights = near * HALF_CELL / core[:, 0].prod(2).sqrt().gather(1, nearest)
+    overlap, generalised = _overlaps(boxes, scenes.boxes.take_along_dim(nearest[..., None], 1))
+    wanted = near * (0.5 + 0.5 * overlap.detach())
+    scoring = F.binary_cross_entropy_with_logits(pet, wanted, reduction="none")
+    scoring = scoring * (pet.sigmoid() - wanted).square() * torch.where(near, weights * 2, 0.7)
+    species = F.binary_cross_entropy_with_logits(
+        dog, scenes.dogs.gather(1, nearest), reduction="none"
+    )
+    placing = (2 * (1 - generalised) + 0.7 * species) * weights
+    return (scoring.sum() + placing.sum()) / weights.sum().clamp(min=1)
+
+
+@torch.no_grad()
+def _figures(network: nn.Module, bank: Bank, table: Tensor, pictures: Tensor) -> dict[str, float]:
+    network.eval()
+    found, false = [], []
+    for chunk in pictures.split(256):
+        scenes = plain_scenes(bank, table, chunk)
+        with half_precision():
+            pet, _, boxes = _decode(network(scenes.frames))
+        score, best = pet.sigmoid().max(1)
+        overlap, _ = _overlaps(boxes.take_along_dim(best[:, None, None], 1), scenes.boxes)
+        has_pet = scenes.shown[:, 0] > 0
+        found.append(((score > 0.4) & (overlap.amax(1) > 0.5))[has_pet])
+        false.append((score > 0.4)[~has_pet])
+    return {
+        "found": torch.cat(found).float().mean().item(),
+        "false": torch.cat(false).float().mean().item(),
+    }
+
+
+def train_detector(bank: Bank, minutes: float, batch: int) -> None:
+    table = pets_by_picture(bank, gather_pets(bank.pictures))
+    validation = floats([picture.validation for picture in bank.pictures]).bool()
+    pet_free = floats([not picture.marks for picture in bank.pictures]).bool()
+    found = read_found()
+    lookalike = floats([found[picture.key][0, 4:7].sum() for picture in bank.pictures])
+    has_pet, has_dog = table[:, 0, 5] > 0, table[:, 0, 4] > 0
+    cats, dogs, empty = (
+        F.normalize(kind.float() * ~validation, p=1, dim=0)
+        for kind in (has_pet & ~has_dog, has_dog, pet_free * (1 + 2 * lookalike))
+    )
+    weights = (cats + dogs) * (1 - PET_FREE_SHARE) / 2 + empty * PET_FREE_SHARE
+    network = Detector(pretrained=True).to(DEVICE)
+    forward = compiled(network)
+
+    def loss() -> Tensor:
+        scenes = random_scenes(
+            bank, table, weights.multinomial(batch, True), empty.multinomial(batch, True)
+        )
+        with half_precision():
+            grid = forward(scenes.frames)
+        return _loss(grid, scenes)
+
+    judged = (validation & (has_pet | pet_free)).nonzero()[:, 0]
+    run = Run("detector", minutes, lambda name: 1e-3 if name.startswith("backbone") else 3e-3)
+    fit(run, network, loss, lambda: _figures(network, bank, table, judged))

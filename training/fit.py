@@ -1,0 +1,73 @@
+"""The one training loop: paced by the clock, and resumed from its last checkpoint."""
+
+import math
+import time
+from collections.abc import Callable
+from dataclasses import dataclass
+
+import torch
+from torch import Tensor, nn
+
+from device import DEVICE
+from names import WORK
+
+CHECKPOINT_SECONDS = 90
+WARM_UP = 0.04
+
+
+@dataclass(frozen=True)
+class Run:
+    name: str
+    minutes: float
+    learning_rate: Callable[[str], float]
+    weight_decay: float = 0.05
+
+
+def load_weights(network: nn.Module, name: str) -> nn.Module:
+    network.load_state_dict(torch.load(WORK / f"{name}.pt", "cpu")["weights"])
+    return network
+
+
+def fit(
+    run: Run, network: nn.Module, loss: Callable[[], Tensor], score: Callable[[], object]
+) -> None:
+    network.to(memory_format=torch.channels_last)  # type: ignore[call-overload]
+    groups: dict[tuple[float, float], list[Tensor]] = {}
+    for name, weights in network.named_parameters():
+        decay = run.weight_decay * (weights.ndim > 1)
+        groups.setdefault((run.learning_rate(name), decay), []).append(weights)
+    optimiser = torch.optim.AdamW(
+        [{"params": p, "peak": peak, "weight_decay": decay} for (peak, decay), p in groups.items()],
+        betas=(0.9, 0.99),
+        fused=True,
+    )
+    path, seconds, step = WORK / f"{run.name}.pt", 0.0, 0
+    if path.exists():
+        saved = torch.load(path, DEVICE)
+        network.load_state_dict(saved["weights"])
+        optimiser.load_state_dict(saved["optimiser"])
+        seconds, step = saved["seconds"], saved["step"]
+    torch.manual_seed(step)
+    total = run.minutes * 60
+    while seconds < total:
+        network.train()
+        losses, pause_at = [], min(seconds + CHECKPOINT_SECONDS, total)
+        while seconds < pause_at:
+            began, progress = time.monotonic(), seconds / total
+            pace = min(progress / WARM_UP + 0.01, (1 + math.cos(math.pi * progress)) / 2)
+            for group in optimiser.param_groups:
+                group["lr"] = group["peak"] * pace
+            optimiser.zero_grad()
+            error = loss()
+            error.backward()
+            nn.utils.clip_grad_norm_(network.parameters(), 5)
+            optimiser.step()
+            losses.append(error.detach())
+            step += 1
+            # A process's first step compiles, which is not training.
+            seconds += (time.monotonic() - began) * (len(losses) > 1)
+        state = {"weights": network.state_dict(), "optimiser": optimiser.state_dict()}
+        torch.save({**state, "seconds": seconds, "step": step}, path.with_suffix(".part"))
+        path.with_suffix(".part").replace(path)
+        mean = torch.stack(losses).mean()
+        print(f"{run.name} {seconds:.0f} s, step {step}, loss {mean:.3f}", score(), flush=True)

@@ -1,0 +1,167 @@
+"""The detector, the keypoint model and its teacher."""
+
+from typing import NamedTuple
+
+import timm
+import torch
+from torch import Tensor, nn
+
+from names import BODY_POSTURES, HEAD_POINTS, KEYPOINTS
+
+DETECTOR_SIDE = 224
+DETECTOR_STRIDE = 16
+CROP_SIDE = 160
+TEACHER_SIDE = 224
+POINTS = len(KEYPOINTS)
+# The main axes of what the teacher sees. Matching them teaches far more than a class can.
+TRAITS = 48
+PIXEL_MEAN = 114.0
+PIXEL_SPREAD = 58.0
+# A heatmap's outermost cells stand for places past the crop, so that a box can outgrow it.
+HEATMAP_REACH = 1.1
+
+
+class Pose(NamedTuple):
+    """Places run from -1 to 1 across the crop; the rest are logits."""
+
+    heatmaps: Tensor
+    places: Tensor  # the keypoints, then the box's two corners
+    visible: Tensor
+    present: Tensor
+    dog: Tensor
+    tilted: Tensor
+    body: Tensor
+    summary: Tensor  # the features that those judgements are made from
+
+
+POSE_LOGITS = [POINTS, 1, 1, 1, len(BODY_POSTURES)]
+
+
+def read_pose(outputs: tuple[Tensor, ...]) -> Pose:
+    heatmaps, places, logits, summary = (output.float() for output in outputs)
+    visible, present, dog, tilted, body = logits.split(POSE_LOGITS, 1)
+    return Pose(heatmaps, places, visible, present[:, 0], dog[:, 0], tilted[:, 0], body, summary)
+
+
+def cell_centres(side: int) -> Tensor:
+    """(x, y) of each cell of a square grid, row by row, from -1 to 1."""
+    steps = (torch.arange(side) + 0.5) * 2 / side - 1
+    return torch.stack(torch.meshgrid(steps, steps, indexing="xy"), -1).flatten(0, 1)
+
+
+def _conv(inputs: int, outputs: int, kernel: int = 1, groups: int = 1) -> nn.Sequential:
+    conv = nn.Conv2d(inputs, outputs, kernel, padding=kernel // 2, groups=groups, bias=False)
+    return nn.Sequential(conv, nn.BatchNorm2d(outputs))
+
+
+def _separable(inputs: int, outputs: int, kernel: int = 5) -> nn.Sequential:
+    return nn.Sequential(_conv(inputs, inputs, kernel, inputs), _conv(inputs, outputs), nn.ReLU())
+
+
+class Merge(nn.Module):
+    """Doubles a coarse map's size and adds a finer one to it."""
+
+    def __init__(self, coarse: int, fine: int, width: int) -> None:
+        super().__init__()
+        self.coarse = nn.Sequential(_conv(coarse, width), nn.Upsample(None, 2, "bilinear"))
+        self.fine = _conv(fine, width)
+        self.mix = nn.Sequential(nn.ReLU(), _separable(width, width))
+
+    def forward(self, coarse: Tensor, fine: Tensor) -> Tensor:
+        return self.mix(self.coarse(coarse) + self.fine(fine))
+
+
+class SoftArgmax(nn.Module):
+    cells: Tensor
+
+    def __init__(self, side: int) -> None:
+        super().__init__()
+        self.register_buffer("cells", cell_centres(side) * HEATMAP_REACH, persistent=False)
+
+    def forward(self, heatmaps: Tensor) -> Tensor:
+        return (heatmaps.flatten(2).float().softmax(2)[..., None] * self.cells).sum(2)
+
+
+class PoseHead(nn.Module):
+    """Finds the points, then judges the pet from both its look and its skeleton."""
+
+    def __init__(self, width: int, side: int, summary: int) -> None:
+        super().__init__()
+        self.heatmaps = nn.Conv2d(width, POINTS + 2, 1)
+        self.places = SoftArgmax(side)
+        shape = nn.Linear((POINTS + 2) * 2, 128)
+        with torch.no_grad():
+            # Some units start on the face's own shape, where a tilt is only a few pixels.
+            face = torch.randn(48, HEAD_POINTS, 2)
+            shape.weight[:48] = 0
+            shape.weight[:48, : HEAD_POINTS * 2] = (face - face.mean(1, keepdim=True)).flatten(1)
+        self.shape = nn.Sequential(nn.Flatten(), shape, nn.ReLU(), nn.Linear(128, 256))
+        self.look = nn.Sequential(nn.Dropout(0.1), nn.Linear(summary, 256))
+        self.judge = nn.Sequential(nn.ReLU(), nn.Linear(256, sum(POSE_LOGITS)))
+
+    def forward(self, features: Tensor, summary: Tensor) -> tuple[Tensor, ...]:
+        heatmaps = self.heatmaps(features)
+        places = self.places(heatmaps)
+        logits = self.judge(self.look(summary) + self.shape(places.detach()))
+        return heatmaps, places, logits, summary
+
+
+class KeypointNet(nn.Module):
+    def __init__(self, pretrained: bool = False) -> None:
+        super().__init__()
+        self.backbone = timm.create_model(
+            "mobilenetv3_large_100.ra_in1k",
+            pretrained,
+            features_only=True,
+            out_indices=(2, 3, 4),
+            drop_path_rate=0.1,
+        )
+        self.middle = Merge(960, 112, 96)
+        self.fine = Merge(96, 40, 48)
+        self.pool = nn.Sequential(nn.AdaptiveAvgPool2d(1), nn.Flatten())
+        self.head = PoseHead(48, CROP_SIDE // 8, 960)
+        self.traits = nn.Sequential(nn.Linear(960, 512), nn.ReLU(), nn.Linear(512, TRAITS))
+
+    def forward(self, crops: Tensor) -> tuple[Tensor, ...]:
+        fine, middle, coarse = self.backbone(crops)
+        return self.head(self.fine(self.middle(coarse, middle), fine), self.pool(coarse))
+
+
+class Teacher(nn.Module):
+    def __init__(self, pretrained: bool = False) -> None:
+        super().__init__()
+        self.backbone = timm.create_model(
+            "vit_base_patch14_dinov2.lvd142m", pretrained, img_size=TEACHER_SIDE, drop_path_rate=0.1
+        )
+        self.neck = nn.Sequential(
+            nn.ConvTranspose2d(768, 192, 4, 2, 1), nn.BatchNorm2d(192), nn.ReLU()
+        )
+        self.head = PoseHead(192, 32, 2 * 768)
+
+    def forward(self, crops: Tensor) -> tuple[Tensor, ...]:
+        tokens = self.backbone.forward_features(crops)  # type: ignore[operator]
+        patches = tokens[:, 1:]
+        features = self.neck(patches.unflatten(1, (16, 16)).permute(0, 3, 1, 2))
+        return self.head(features, torch.cat([tokens[:, 0], patches.mean(1)], 1))
+
+
+class Detector(nn.Module):
+    """For each cell: a pet logit, a dog logit, and the log distance to each of a box's sides."""
+
+    def __init__(self, pretrained: bool = False) -> None:
+        super().__init__()
+        self.backbone = timm.create_model(
+            "mobilenetv4_conv_small.e2400_r224_in1k",
+            pretrained,
+            features_only=True,
+            out_indices=(3, 4),
+        )
+        self.merge = Merge(960, 96, 96)
+        cells = nn.Conv2d(96, 6, 1)
+        nn.init.normal_(cells.weight, std=0.01)
+        cells.bias = nn.Parameter(torch.tensor([-4.0, 0, -1, -1, -1, -1]))
+        self.head = nn.Sequential(_separable(96, 96), cells)
+
+    def forward(self, frames: Tensor) -> Tensor:
+        middle, coarse = self.backbone(frames)
+        return self.head(self.merge(coarse, middle))

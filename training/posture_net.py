@@ -1,0 +1,91 @@
+"""The posture model: half a second of the keypoint model's outputs in, nine logits out."""
+
+from typing import Any
+
+import torch
+from torch import Tensor, nn
+
+from names import BODY_POSTURES, POSTURES, WINDOW_ROWS
+from networks import POINTS, POSE_LOGITS
+
+# Where each part of a row starts: places in pixels, then logits.
+CORNERS_AT = POINTS * 2
+VISIBLE_AT = CORNERS_AT + 4
+DOG_AT = VISIBLE_AT + POINTS + 1
+BODY_AT = DOG_AT + 2
+ROW = VISIBLE_AT + sum(POSE_LOGITS)
+EVIDENCE = len(BODY_POSTURES) + 2
+# Training adds noise that real windows lack, so the exported logits are scaled up by this.
+SHARPNESS = 2.0
+
+
+def describe(window: Any, ops: Any) -> tuple[Any, Any, Any]:
+    """A window's evidence, shape and motion, free of the pet's place and size.
+
+    `ops` is torch in training and TensorFlow's NumPy interface in the exported file.
+    """
+    places = ops.reshape(window[:, :, :VISIBLE_AT], (-1, WINDOW_ROWS, POINTS + 2, 2))
+    extent = places[:, :, -1:] - places[:, :, -2:-1]
+    size = ops.sqrt(ops.mean(extent * extent, axis=(1, 3), keepdims=True) + 1e-6)
+    points = places[:, :, :POINTS] / size
+    centre = ops.mean(points, axis=2, keepdims=True)
+    shape = points - centre
+    seen = ops.mean(ops.tanh(window[:, :, VISIBLE_AT : VISIBLE_AT + POINTS] / 2), axis=1) / 2 + 0.5
+
+    odds = ops.exp(window[:, :, BODY_AT:])
+    body = ops.mean(ops.log(odds / ops.sum(odds, axis=2, keepdims=True) + 0.005), axis=1)
+    hints = ops.mean(ops.tanh(window[:, :, DOG_AT:BODY_AT] / 5), axis=1)
+    evidence = ops.concatenate([body + 3, hints[:, :1], hints[:, 1:] * 5 + 2], 1)
+
+    def flat(values: Any, width: int) -> Any:
+        return ops.reshape(values, (-1, width))
+
+    def change(values: Any) -> Any:
+        return ops.mean(values[:, -2:], axis=1) - ops.mean(values[:, :2], axis=1)
+
+    def pace(values: Any, lag: int) -> Any:
+        steps = values[:, lag:] - values[:, :-lag]
+        lengths = ops.sqrt(ops.sum(steps * steps, axis=3) + 1e-8)
+        return ops.log(ops.mean(lengths, axis=1) * 50 + 1)
+
+    spread = ops.log(ops.mean(shape * shape, axis=2) + 1e-4)
+    motion = [
+        flat(ops.tanh(change(shape) * 5), POINTS * 2) * 2,
+        # Jitter is as large over one step as over four, and a stride is not.
+        pace(shape, 1) * seen,
+        pace(shape, 4) * seen,
+        pace(centre, 4),
+        ops.tanh(change(spread) * 2) * 2,
+        change(odds / ops.sum(odds, axis=2, keepdims=True)) * 2,
+    ]
+    still = ops.mean(shape, axis=1)
+    across = still[:, 1] + still[:, 3] - still[:, 2] - still[:, 4]
+    level = ops.abs(across) / ops.sqrt(ops.sum(across * across, axis=1, keepdims=True) + 1e-3)
+    pose = ops.concatenate([flat(still, POINTS * 2) * 2, seen, level * 2], 1)
+    return evidence, pose, ops.concatenate(motion, 1)
+
+
+class PostureNet(nn.Module):
+    """Starts from each frame's own evidence, and learns how shape and motion should move it."""
+
+    def __init__(self) -> None:
+        super().__init__()
+        _, pose, motion = (
+            part.shape[1] for part in describe(torch.zeros(1, WINDOW_ROWS, ROW), torch)
+        )
+        self.direct = nn.Linear(EVIDENCE, len(POSTURES))
+        with torch.no_grad():
+            self.direct.weight.zero_()
+            for column, name in enumerate([*BODY_POSTURES, None, "head_tilt"]):
+                if name:
+                    self.direct.weight[POSTURES.index(name), column] = 1
+        self.evidence = nn.Linear(EVIDENCE, 96)
+        self.pose = nn.Sequential(nn.Dropout(0.3), nn.Linear(pose, 96))
+        self.motion = nn.Sequential(nn.Dropout(0.1), nn.Linear(motion, 96))
+        self.correct = nn.Sequential(
+            nn.ReLU(), nn.Dropout(0.2), nn.Linear(96, 64), nn.ReLU(), nn.Linear(64, len(POSTURES))
+        )
+
+    def forward(self, evidence: Tensor, pose: Tensor, motion: Tensor) -> Tensor:
+        mixed = self.evidence(evidence) + self.pose(pose) + self.motion(motion)
+        return self.direct(evidence) + self.correct(mixed)
