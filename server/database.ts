@@ -28,7 +28,7 @@ export async function openDatabase(location: string): Promise<Database> {
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error) {
     await db.destroy();
-    throw error;
+    throw error as Error;
   }
   return db;
 }

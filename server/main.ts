@@ -3,9 +3,9 @@ import type { AddressInfo } from 'node:net';
 
 import { serve } from '@hono/node-server';
 
+import { runCommand } from '../tools/commands/run-command';
 import { createApp } from './app';
 import { openDatabase } from './database';
-import { runCommand } from './run-command';
 import { readSettings } from './settings';
 
 runCommand(async () => {

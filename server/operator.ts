@@ -3,8 +3,8 @@ import * as z from 'zod/mini';
 
 import { formatRestoreCode, parseRestoreCode } from '../src/features/premium/restore-code';
 import { SUBSCRIPTION_STATUSES, type Subscription } from '../src/features/premium/subscription';
+import { runCommand } from '../tools/commands/run-command';
 import { openDatabase, type Database } from './database';
-import { runCommand } from './run-command';
 import { readSettings, wholeNumber } from './settings';
 import { changeSubscription, listSubscriptions } from './subscriptions';
 import { activate, cancel, renew, type Period, type Term } from './terms';

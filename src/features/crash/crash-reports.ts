@@ -1,5 +1,5 @@
 import { buildSettings } from '@/config/build-settings';
-import { settingsReady, useSettings } from '@/features/settings/store';
+import { useSettings } from '@/features/settings/store';
 
 import { emptyOutbox } from './outbox';
 
@@ -13,27 +13,26 @@ async function start(dsn: string, consent: AbortSignal): Promise<Report | undefi
   return consent.aborted ? undefined : startSentry(dsn, consent);
 }
 
-function follow(wanted: boolean): void {
-  if (!wanted || !buildSettings.sentryDsn) {
-    reporting?.consent.abort();
-    reporting = undefined;
-    void emptyOutbox();
-  } else if (!reporting) {
+function follow({ crashReports }: { crashReports: boolean }): void {
+  if (crashReports && !reporting && buildSettings.sentryDsn) {
     const consent = new AbortController();
     // If a browser cannot fetch Sentry, the app goes on without it.
     const started = start(buildSettings.sentryDsn, consent.signal).catch(() => undefined);
     reporting = { consent, started };
+  } else if (!crashReports && reporting) {
+    reporting.consent.abort();
+    reporting = undefined;
+    void emptyOutbox();
   }
 }
 
 /** Starts and stops reports as the setting changes. It is no hook, since it must outlive a crash. */
-export async function followCrashReportSetting(): Promise<void> {
-  await settingsReady;
-  follow(useSettings.getState().crashReports);
-  useSettings.subscribe(({ crashReports }) => follow(crashReports));
+export function followCrashReportSetting(): void {
+  follow(useSettings.getState());
+  useSettings.subscribe(follow);
 }
 
 /** Does nothing unless crash reports are on. */
-export function reportError(error: unknown): void {
+export function reportCaught(error: unknown): void {
   void reporting?.started.then((report) => report?.(error));
 }

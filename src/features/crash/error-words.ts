@@ -1,6 +1,6 @@
 /** The words of which JavaScript engines, browsers and our libraries build their error messages. */
 export const ERROR_WORDS: ReadonlySet<string> = new Set(
-  `a aborted access allocation allowed already an and argument array as assign at audio available
+  `a aborted access allocation allowed already an and argument array as assign async at audio available
   be been before bounds buffer busy by call called camera can can't cannot canvas chunk circular
   clip close closed codec component configuration constructor context convert could create current
   data decode decoder decoding defined denied depth destructure detached device did directory disk
@@ -13,5 +13,5 @@ export const ERROR_WORDS: ReadonlySet<string> = new Set(
   rejected rejection render rendered request resolve script set setting size source space stack
   start state stop storage stream string supported tensor than the this timed timeout to token too
   track type unable undefined unexpected unknown unreachable unsupported update valid value
-  variable video view was while with worker write`.split(/\s+/),
+  variable video view was wasm while with worker write`.split(/\s+/),
 );

@@ -48,13 +48,13 @@ function scrubException(exception: Exception, petNames: readonly string[]): Exce
 
 /** All that a crash report holds of what Sentry gathered. */
 export function scrubEvent(event: ErrorEvent, petNames: readonly string[]): ErrorEvent {
-  const { event_id, timestamp, level, platform, environment, release, exception } = event;
+  const { event_id, timestamp, level, environment, release, exception } = event;
   return {
     type: undefined,
     event_id,
     timestamp,
     level,
-    platform,
+    platform: 'javascript',
     environment,
     release,
     exception: { values: exception?.values?.map((value) => scrubException(value, petNames)) },

@@ -21,6 +21,29 @@ async function readAnswer(response: Response): Promise<PaymentAnswer> {
   return { failure: error === 'bad_request' || error === 'too_large' ? 'refused' : 'unreachable' };
 }
 
+function ask(url: string, request?: RequestInit): Promise<PaymentAnswer> {
+  return new Promise((resolve) => {
+    const abandoned = new AbortController();
+    // Aborting is not enough: on Android, reading a body that was cut short never settles.
+    const giveUp = (): void => {
+      abandoned.abort();
+      resolve({ failure: 'unreachable' });
+    };
+    const timer = setTimeout(giveUp, TIMEOUT_MS);
+    void fetch(url, {
+      ...request,
+      credentials: 'omit',
+      referrerPolicy: 'no-referrer',
+      // A redirect could carry the id to another host, or onto plain HTTP.
+      redirect: 'error',
+      signal: abandoned.signal,
+    })
+      .then(readAnswer)
+      .then(resolve, giveUp)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
 /** `allowInsecure` lets a development build on a phone reach a computer on the same network. */
 export function backendPayments(
   address: string | undefined,
@@ -29,24 +52,7 @@ export function backendPayments(
   async function call(path: string, request?: RequestInit): Promise<PaymentAnswer> {
     if (!address) return { failure: 'no-address' };
     if (!allowInsecure && !isSecure(address)) return { failure: 'insecure-address' };
-
-    const timeout = new AbortController();
-    const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
-    try {
-      const response = await fetch(address.replace(/\/+$/, '') + path, {
-        ...request,
-        credentials: 'omit',
-        referrerPolicy: 'no-referrer',
-        // A redirect could carry the id to another host, or onto plain HTTP.
-        redirect: 'error',
-        signal: timeout.signal,
-      });
-      return await readAnswer(response);
-    } catch {
-      return { failure: 'unreachable' };
-    } finally {
-      clearTimeout(timer);
-    }
+    return ask(address.replace(/\/+$/, '') + path, request);
   }
 
   return {

@@ -22,7 +22,7 @@ const BENEFITS = [
     icon: 'album',
     gel: gels.lazy,
     title: msg`Export album videos`,
-    detail: msg`Give old favorites a voice.`,
+    detail: msg`Give old favourites a voice.`,
   },
   {
     icon: 'share',

@@ -75,6 +75,12 @@ export function isLive(standing: Standing): boolean {
   return isPremium(standing) || standing === 'pending';
 }
 
+/** Whether the service's last answer is out of date, or soon will be. */
+export function awaitsNews({ status, validUntil }: Entitlement, nowMs: number): boolean {
+  if (status === 'none' || status === 'expired') return false;
+  return status === 'pending' || (validUntil !== null && Date.parse(validUntil) <= nowMs);
+}
+
 /** Whether a restored subscription may take the place of the present one with nothing lost. */
 export function mayReplace(present: Entitlement, restored: Entitlement, nowMs: number): boolean {
   const worth = (entitlement: Entitlement): number => {

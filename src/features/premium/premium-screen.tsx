@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { buildSettings } from '@/config/build-settings';
-import { Button } from '@/ui/button';
+import { Button, ButtonRow } from '@/ui/button';
 import { goBack } from '@/ui/go-back';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -38,14 +38,15 @@ export function PremiumScreen(): ReactNode {
           onPress={() => send('subscribe')}
         />
       )}
-      <Button
-        label={t`Restore`}
-        kind="quiet"
-        busy={busy === 'recheck'}
-        onPress={() => (subscriptionId ? send('recheck') : setEnteringCode(true))}
-      />
-      {/* Not where Subscribe was, or the second half of a double tap would close the screen. */}
-      {isPremium(standing) && <Button label={t`Done`} onPress={goBack} />}
+      <ButtonRow>
+        <Button
+          label={standing === 'pending' ? t`Check again` : t`Restore`}
+          kind={offered ? 'quiet' : 'secondary'}
+          busy={busy === 'recheck'}
+          onPress={() => (subscriptionId ? send('recheck') : setEnteringCode(true))}
+        />
+        {isPremium(standing) && <Button label={t`Done`} onPress={goBack} />}
+      </ButtonRow>
     </>
   );
 
@@ -75,7 +76,11 @@ function Headline(): ReactNode {
   const { t, i18n } = useLingui();
   const standing = usePremium((state) => state.standing);
   const validUntil = usePremium((state) => state.entitlement.validUntil);
-  const dates = new Intl.DateTimeFormat(i18n.locale, { dateStyle: 'long' });
+  const dates = new Intl.DateTimeFormat(i18n.locale, {
+    year: 'numeric',
+    month: 'long',
+    day: 'numeric',
+  });
   const { title, detail } = describeStanding(
     standing,
     validUntil ? dates.format(new Date(validUntil)) : '',

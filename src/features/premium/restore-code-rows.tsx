@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Row, RowGroup } from '@/ui/row';
 import { Text } from '@/ui/text';
@@ -9,6 +9,9 @@ import { showToast } from '@/ui/toast';
 import { space } from '@/ui/tokens';
 
 import { formatRestoreCode } from './restore-code';
+
+/** Narrower than this, a code needs two lines. */
+const ONE_LINE_WIDTH = 375;
 
 interface RestoreCodeRowsProps {
   subscriptionId: string;
@@ -21,6 +24,7 @@ export function RestoreCodeRows({
 }: RestoreCodeRowsProps): ReactNode {
   const { t } = useLingui();
   const code = formatRestoreCode(subscriptionId);
+  const narrow = useWindowDimensions().width < ONE_LINE_WIDTH;
 
   async function copy(): Promise<void> {
     if (await setStringAsync(code).catch(() => false)) showToast(t`Code copied`, 'success');
@@ -31,7 +35,7 @@ export function RestoreCodeRows({
     <RowGroup title={t`Restore code`}>
       <View style={styles.ticket}>
         <Text variant="heading" selectable>
-          {code}
+          {narrow ? code.replace(/(\w+-){3}/, '$&\n') : code}
         </Text>
         <Text variant="small" tone="muted">
           {t`Keep it safe and private. There are no accounts, so only this code brings Premium back on a new device.`}

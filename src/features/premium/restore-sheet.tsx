@@ -7,6 +7,7 @@ import { Button } from '@/ui/button';
 import { haptics } from '@/ui/haptics';
 import { Sheet, type SheetControl } from '@/ui/sheet';
 import { TextField } from '@/ui/text-field';
+import { typeface } from '@/ui/typeface';
 
 import { restore } from './actions';
 import { parseRestoreCode } from './restore-code';
@@ -61,6 +62,8 @@ export function RestoreSheet({
         autoCorrect={false}
         spellCheck={false}
         enterKeyHint="done"
+        // Condensed, so that a whole code shows on a small phone.
+        style={typeface.display}
       />
       <Button label={t`Restore`} busy={busy} onPress={() => void submit()} />
     </Sheet>

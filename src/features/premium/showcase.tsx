@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useActivePet } from '@/features/pets/store';
 import type { Guest } from '@/ui/art/pet-figure';
@@ -11,6 +11,8 @@ import { Reveal } from '@/ui/motion';
 import { Text } from '@/ui/text';
 import { radius, space, stage } from '@/ui/tokens';
 
+const TALL_SCREEN = 720;
+
 const HOUSE_GUESTS: Guest[] = [
   { species: 'cat', personality: 'dramatic' },
   { species: 'dog', personality: 'sassy' },
@@ -20,33 +22,43 @@ const HOUSE_GUESTS: Guest[] = [
 export function Showcase({ onAir }: { onAir: boolean }): ReactNode {
   const { t } = useLingui();
   const pet = useActivePet();
-  // On a short phone the stage gives way to the words.
-  const height = Math.max(104, Math.min(220, 0.28 * useWindowDimensions().height - 56));
+  const line = onAir ? t`Get my good side.` : t`Tell me you filmed that.`;
+  // On a short screen the stage gives way to the words.
+  const tall = useWindowDimensions().height >= TALL_SCREEN;
   return (
-    <Marquee aria-hidden>
-      <PetStage guests={pet ? [pet] : HOUSE_GUESTS} height={height} headroom={14} footroom={14}>
-        <Reveal key={String(onAir)} style={[styles.sign, onAir && styles.lit]}>
-          <Icon name={onAir ? 'record' : 'lock'} size={14} color="white" />
-          <Text variant="caption" caps allowFontScaling={false} style={styles.letters}>
-            {t`On air`}
-          </Text>
-        </Reveal>
-      </PetStage>
-    </Marquee>
+    <View aria-hidden style={styles.showcase}>
+      <Marquee>
+        <PetStage
+          guests={pet ? [pet] : HOUSE_GUESTS}
+          says={tall ? line : null}
+          style={{ minHeight: tall ? 224 : 0 }}
+        />
+      </Marquee>
+      <Reveal key={String(onAir)} style={[styles.sign, onAir && styles.lit]}>
+        <Icon name={onAir ? 'record' : 'lock'} size={14} color="white" />
+        <Text variant="caption" caps allowFontScaling={false} style={styles.letters}>
+          {t`On air`}
+        </Text>
+      </Reveal>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  showcase: { paddingTop: space.xs },
   sign: {
-    alignSelf: 'flex-start',
+    position: 'absolute',
+    top: 0,
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    margin: space.s,
-    paddingHorizontal: space.s,
+    paddingHorizontal: space.m,
     paddingVertical: space.xs,
     borderRadius: radius.tight,
-    backgroundColor: stage.scrim,
+    borderWidth: 2,
+    borderColor: stage.bulb,
+    backgroundColor: stage.night,
   },
   lit: { backgroundColor: stage.onAir },
   letters: { color: 'white', fontWeight: '700' },

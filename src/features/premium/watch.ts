@@ -2,15 +2,13 @@ import { AppState } from 'react-native';
 
 import { recheck } from './actions';
 import { readClock, saveClock } from './clock';
-import type { Standing } from './entitlement';
+import { awaitsNews } from './entitlement';
 import { getEntitlement, refreshStanding, usePremium } from './store';
 
 const TICK_MS = 2000;
 const LONGEST_RETRY_MS = 60_000;
 /** A phone keeps an app alive for weeks, so a launch is not enough to hear of a change. */
 const ROUTINE_CHECK_MS = 24 * 60 * 60 * 1000;
-
-const AWAITING_NEWS: readonly Standing[] = ['pending', 'grace', 'unconfirmed'];
 
 function rememberTime(): void {
   if (getEntitlement().validUntil) void saveClock();
@@ -33,7 +31,8 @@ export function watchEntitlement(): () => void {
   }
 
   function tick(): void {
-    const waitMs = AWAITING_NEWS.includes(refreshStanding()) ? retryMs : ROUTINE_CHECK_MS;
+    refreshStanding();
+    const waitMs = awaitsNews(getEntitlement(), readClock()) ? retryMs : ROUTINE_CHECK_MS;
     // The service can set the clock back, which must not put the next check off.
     const due = Math.abs(readClock() - askedAtMs) >= waitMs;
     if (!due || checking || AppState.currentState === 'background') return;
