@@ -1,47 +1,50 @@
-import { Workbox } from 'workbox-window';
-
 import type { OfflineCopy } from './types';
 
 /** Shared by the tabs that hold updates back: a new version deletes files that they may yet load. */
 const HOLD = 'pet-camera/hold-updates';
 
 /** Browsers offer service workers only over HTTPS and on localhost. */
-const workbox =
-  !__DEV__ && 'serviceWorker' in navigator ? new Workbox('/service-worker.js') : undefined;
+const enabled = !__DEV__ && 'serviceWorker' in navigator;
 
+/** The worker whose version this page runs. On a first visit, the first to arrive. */
+let ownWorker = enabled ? navigator.serviceWorker.controller : null;
 let holds = 0;
-let outdated = false;
 
 function updateUnlessHeld(): void {
+  const { controller } = navigator.serviceWorker;
+  ownWorker ??= controller;
   if (holds > 0) return;
-  if (outdated) return location.reload();
-  void navigator.locks.request(HOLD, { ifAvailable: true }, (lock) => {
-    if (lock) workbox?.messageSkipWaiting();
+  if (controller !== ownWorker) return location.reload();
+  void navigator.locks.request(HOLD, { ifAvailable: true }, async (lock) => {
+    if (!lock) return;
+    const registration = await navigator.serviceWorker.getRegistration();
+    registration?.waiting?.postMessage({ type: 'SKIP_WAITING' });
   });
 }
 
-/** With no network or no room, the app goes on as it is and tries again at the next visit. */
-function tryAgainLater(): void {}
+async function fetchNewestVersion(): Promise<void> {
+  if (document.visibilityState === 'hidden') return;
+  try {
+    const registration = await navigator.serviceWorker.register('/service-worker.js');
+    await registration.update();
+    registration.installing?.addEventListener('statechange', updateUnlessHeld);
+  } catch {
+    // With no network the app goes on as it is, and looks again when it is next shown.
+  }
+  updateUnlessHeld();
+}
 
 export const offlineCopy: OfflineCopy = {
   keep() {
-    if (!workbox) return;
-    let hadCopy = navigator.serviceWorker.controller !== null;
-    workbox.addEventListener('waiting', updateUnlessHeld);
-    workbox.addEventListener('controlling', () => {
-      outdated = hadCopy;
-      hadCopy = true;
-      updateUnlessHeld();
-    });
-    workbox.register().catch(tryAgainLater);
-    // An installed app can stay open for weeks without the page load at which browsers look.
-    document.addEventListener('visibilitychange', () => {
-      if (document.visibilityState === 'visible') workbox.update().catch(tryAgainLater);
-    });
+    if (!enabled) return;
+    navigator.serviceWorker.addEventListener('controllerchange', updateUnlessHeld);
+    // An installed app can stay open for weeks without a page load.
+    document.addEventListener('visibilitychange', () => void fetchNewestVersion());
+    void fetchNewestVersion();
   },
 
   holdUpdates() {
-    if (!workbox) return () => {};
+    if (!enabled) return () => {};
     let release: () => void;
     const released = new Promise<void>((resolve) => (release = resolve));
     holds += 1;
