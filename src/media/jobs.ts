@@ -14,13 +14,13 @@ type Handlers = {
 interface Job<T> extends Handlers {
   file: LocalFile;
   signal: AbortSignal | undefined;
-  start(engine: Remote<EngineCalls>, file: RemoteFile): Promise<T>;
+  start: (engine: Remote<EngineCalls>, file: RemoteFile) => Promise<T>;
 }
 
 export interface JobRunner {
-  warmUp(): void;
+  warmUp: () => void;
   /** Holds the file open for the engine while the job runs. A cancelled job rejects at once. */
-  run<T>(job: Job<T>): Promise<T>;
+  run: <T>(job: Job<T>) => Promise<T>;
 }
 
 // React Native's AbortSignal has neither `reason` nor `throwIfAborted`.

@@ -2,8 +2,8 @@ import { fromUint8Array, toUint8Array } from 'js-base64';
 import type { Port } from './protocol';
 
 interface WorkerEnd {
-  postMessage(message: unknown, options: { transfer: ArrayBuffer[] }): void;
-  addEventListener(type: 'message', listener: (event: MessageEvent) => void): void;
+  postMessage: (message: unknown, options: { transfer: ArrayBuffer[] }) => void;
+  addEventListener: (type: 'message', listener: (event: MessageEvent) => void) => void;
 }
 
 /** Bytes travel as a call's arguments or as its result. A view of part of a buffer is copied. */

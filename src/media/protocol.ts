@@ -21,39 +21,39 @@ export interface OverlayPlan {
 }
 
 export interface EngineCalls {
-  warmUp(): void;
-  probe(file: RemoteFile): Promise<VideoInfo>;
-  analyse(file: RemoteFile): Promise<void>;
+  warmUp: () => void;
+  probe: (file: RemoteFile) => Promise<VideoInfo>;
+  analyse: (file: RemoteFile) => Promise<void>;
   /** Resolves to what the written file should turn out to be. */
-  export(file: RemoteFile, overlay: OverlayPlan): Promise<VideoInfo>;
-  thumbnail(file: RemoteFile, atMs: number): Promise<void>;
-  cancel(job: number): void;
+  export: (file: RemoteFile, overlay: OverlayPlan) => Promise<VideoInfo>;
+  thumbnail: (file: RemoteFile, atMs: number) => Promise<void>;
+  cancel: (job: number) => void;
 }
 
 /** What a running job asks of the app. */
 export interface JobCalls {
-  read(job: number, start: number, end: number): Promise<Uint8Array<ArrayBuffer>>;
-  write(job: number, position: number, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
-  bubble(job: number, index: number): BubblePictures['layers'];
-  samples(job: number, samples: Sample[], analysedMs: number): void;
-  progress(job: number, fraction: number): void;
+  read: (job: number, start: number, end: number) => Promise<Uint8Array<ArrayBuffer>>;
+  write: (job: number, position: number, bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
+  bubble: (job: number, index: number) => BubblePictures['layers'];
+  samples: (job: number, samples: Sample[], analysedMs: number) => void;
+  progress: (job: number, fraction: number) => void;
 }
 
 export interface AppCalls extends JobCalls {
   /** The engine's first message. `missing` lists the web features that it needs and lacks. */
-  ready(missing: string[]): void;
+  ready: (missing: string[]) => void;
 }
 
 /** The phones' page can load nothing by itself, so the app hands it the models. */
 export interface ModelCalls {
   /** The chunk from `start`, which is empty past the end. */
-  model(name: ModelName, start: number): Promise<Uint8Array<ArrayBuffer>>;
+  model: (name: ModelName, start: number) => Promise<Uint8Array<ArrayBuffer>>;
 }
 
 /** Carries plain data and `Uint8Array`s. Posting may take an array's buffer away. */
 export interface Port {
-  post(message: unknown): void;
-  listen(listener: (message: unknown) => void): void;
+  post: (message: unknown) => void;
+  listen: (listener: (message: unknown) => void) => void;
 }
 
 export type Remote<Calls extends object> = BirpcReturn<Calls, object>;
@@ -62,7 +62,7 @@ type Failure = Pick<VideoError, 'reason' | 'detail' | 'cause'>;
 
 function flatten(error: unknown): Failure {
   const { reason, detail, cause } = VideoError.from(error, 'failed');
-  return { reason, detail, cause: cause === undefined ? undefined : String(cause) };
+  return { reason, detail, cause: cause instanceof Error ? String(cause) : cause };
 }
 
 /** Serves `local` on the port. Whatever is thrown at one end is a `VideoError` at the other. */

@@ -9,9 +9,9 @@ export const IDLE_SECONDS = 120;
 
 /** The life of one host, from its start until it dies, stalls or is no longer needed. */
 export interface Session {
-  isOver(): boolean;
+  isOver: () => boolean;
   /** Waits for the engine to be ready. Rejects if the session ends first. */
-  run<T>(work: (engine: Remote<EngineCalls>) => Promise<T>): Promise<T>;
+  run: <T>(work: (engine: Remote<EngineCalls>) => Promise<T>) => Promise<T>;
 }
 
 export function startSession(startHost: StartHost, jobCalls: JobCalls): Session {

@@ -32,13 +32,13 @@ export interface JobOptions {
 
 export interface AnalyseOptions extends JobOptions {
   /** Batches come in order. The last has `analysedMs` at the end of the part that is used. */
-  onSamples(samples: Sample[], analysedMs: number): void;
+  onSamples: (samples: Sample[], analysedMs: number) => void;
 }
 
 export interface ExportOptions extends JobOptions {
   overlay: Overlay;
   /** From 0 to 1. */
-  onProgress?(fraction: number): void;
+  onProgress?: (fraction: number) => void;
 }
 
 export interface ThumbnailOptions extends JobOptions {
@@ -51,10 +51,10 @@ export interface ThumbnailOptions extends JobOptions {
  */
 export interface VideoEngine {
   /** Starts the engine and compiles the models, so that the next analysis need not wait for them. */
-  warmUp(): void;
-  probe(file: LocalFile, options?: JobOptions): Promise<VideoInfo>;
-  analyse(file: LocalFile, options: AnalyseOptions): Promise<void>;
-  export(file: LocalFile, options: ExportOptions): Promise<ExportedVideo>;
+  warmUp: () => void;
+  probe: (file: LocalFile, options?: JobOptions) => Promise<VideoInfo>;
+  analyse: (file: LocalFile, options: AnalyseOptions) => Promise<void>;
+  export: (file: LocalFile, options: ExportOptions) => Promise<ExportedVideo>;
   /** Resolves to the path of a temporary JPEG. */
-  thumbnail(file: LocalFile, options: ThumbnailOptions): Promise<string>;
+  thumbnail: (file: LocalFile, options: ThumbnailOptions) => Promise<string>;
 }

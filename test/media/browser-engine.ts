@@ -4,6 +4,14 @@ import { buildSync } from 'esbuild';
 import type { Overlay, VideoError } from '@/media';
 import type { Sample } from '@/pipeline/types';
 
+import type { app } from './in-page';
+
+declare global {
+  interface Window {
+    app: typeof app;
+  }
+}
+
 /** Bundles a file as the web build would resolve its imports. */
 export function bundleForBrowser(file: string) {
   return buildSync({

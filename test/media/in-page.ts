@@ -7,12 +7,6 @@ function picked() {
   return { uri: URL.createObjectURL(blob), blob };
 }
 
-const app = { videoEngine, files, picked };
-
-declare global {
-  interface Window {
-    app: typeof app;
-  }
-}
+export const app = { videoEngine, files, picked };
 
 window.app = app;

@@ -16,7 +16,7 @@ const FRAMES_AHEAD = 3;
 const SAMPLES_PER_BATCH = 3;
 
 /** The picture on show at each fifteenth of a second, whatever the video's own rate. */
-async function* framesOf({ track, info, endS }: Video): AsyncGenerator<CanvasFrame> {
+export async function* framesOf({ track, info, endS }: Video): AsyncGenerator<CanvasFrame> {
   const size = { width: info.width, height: info.height };
   const box = letterboxOf(size);
   // Not `willReadFrequently`: that would bring each whole frame off the GPU before scaling it.

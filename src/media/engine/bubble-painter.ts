@@ -7,12 +7,12 @@ import { createCanvas, type Canvas } from './canvas';
 import type { Job } from './streams';
 
 export interface BubblePainter {
-  paint(tMs: number): Promise<void>;
-  close(): void;
+  paint: (tMs: number) => Promise<void>;
+  close: () => void;
 }
 
 const decodePng = (base64: string): Promise<ImageBitmap> =>
-  createImageBitmap(new Blob([toUint8Array(base64) as BlobPart], { type: 'image/png' }));
+  createImageBitmap(new Blob([toUint8Array(base64)], { type: 'image/png' }));
 
 function drawLayers(canvas: Canvas, { sprites }: PlacedBubble, images: ImageBitmap[]): void {
   LAYERS.forEach((layer, index) => {

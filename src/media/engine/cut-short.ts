@@ -1,6 +1,7 @@
 import { IsobmffInputFormat, type Input } from 'mediabunny';
 import type { Job } from './streams';
 
+const SHORT_HEADER_BYTES = 8;
 const LONG_HEADER_BYTES = 16;
 /** A Matroska header may promise a little more than its packets hold without anything being lost. */
 const MISSING_TAIL_S = 1;
@@ -12,7 +13,7 @@ async function mediaDataOverruns({ app, job, size }: Job): Promise<boolean> {
     const view = new DataView(header.buffer);
     const length = view.getUint32(0) === 1 ? Number(view.getBigUint64(8)) : view.getUint32(0);
     if (String.fromCharCode(...header.subarray(4, 8)) === 'mdat') return start + length > size;
-    if (length === 0) break;
+    if (length < SHORT_HEADER_BYTES) break;
     start += length;
   }
   return false;

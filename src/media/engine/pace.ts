@@ -5,7 +5,7 @@ const MAX_FRAME_S = 0.075;
 
 interface Picture {
   timestamp: number;
-  close(): void;
+  close: () => void;
 }
 
 export interface Frame<P> {

@@ -12,8 +12,8 @@ export interface CanvasFrame extends Omit<ModelFrame, 'rgb'> {
 /** The models, on a thread of their own, for one video. Stopping it gives their memory back. */
 export interface ReaderThread {
   /** Takes the frame's pixels away. Frames are read in the order given. */
-  read(frame: CanvasFrame): Promise<Sample>;
-  stop(): void;
+  read: (frame: CanvasFrame) => Promise<Sample>;
+  stop: () => void;
 }
 
 /** `assets` is whatever the worker's own loader needs. */

@@ -6,8 +6,8 @@ import { workerPort } from '../ports';
 import { connect } from '../protocol';
 
 export interface ReaderCalls<Assets> {
-  load(assets: Assets): Promise<void>;
-  read(frame: Omit<ModelFrame, 'rgb'>, rgba: Uint8Array): Promise<Sample>;
+  load: (assets: Assets) => Promise<void>;
+  read: (frame: Omit<ModelFrame, 'rgb'>, rgba: Uint8Array) => Promise<Sample>;
 }
 
 /** Runs in the worker at the far end of a `ReaderThread`. */
@@ -20,10 +20,13 @@ export function serveReader<Assets>(loadModels: (assets: Assets) => Promise<Mode
     async load(assets) {
       reader = createPetReader(await loadModels(assets));
     },
-    read: (frame, rgba) =>
-      (turn = turn.then(() => {
+    read(frame, rgba) {
+      const sample = turn.then(() => {
         dropAlpha(rgba, rgb);
         return reader.read({ ...frame, rgb });
-      })),
+      });
+      turn = sample;
+      return sample;
+    },
   } satisfies ReaderCalls<Assets>);
 }

@@ -9,7 +9,7 @@ declare const LITERT_LOADER_URL: string;
 declare const LITERT_WASM: string;
 
 serveReader(async (models: Record<ModelName, Uint8Array>) => {
-  const gzipped = new Blob([toUint8Array(LITERT_WASM) as BlobPart]).stream();
+  const gzipped = new Blob([toUint8Array(LITERT_WASM)]).stream();
   const binary = new Response(gzipped.pipeThrough(new DecompressionStream('gzip')));
   // Emscripten takes its settings from `Module`, and given the binary it fetches nothing.
   Object.assign(self, { Module: { wasmBinary: await binary.arrayBuffer() } });

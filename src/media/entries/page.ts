@@ -20,13 +20,16 @@ async function fetchModel(app: Remote<ModelCalls>, name: ModelName): Promise<Uin
 
 const fetchModels = async (app: Remote<ModelCalls>): Promise<object> =>
   Object.fromEntries(
-    await Promise.all(MODEL_NAMES.map(async (name) => [name, await fetchModel(app, name)])),
+    await Promise.all(
+      MODEL_NAMES.map(async (name) => [name, await fetchModel(app, name)] as const),
+    ),
   );
 
 const port = textPort(
   (text) => ReactNativeWebView.postMessage(text),
   // iOS fires the app's messages at `window` and Android at `document`: capturing catches both.
-  (listener) => window.addEventListener('message', ({ data }) => listener(data), { capture: true }),
+  (listener) =>
+    window.addEventListener('message', ({ data }) => listener(data as string), { capture: true }),
 );
 
 const readerUrl = URL.createObjectURL(new Blob([READER_SCRIPT], { type: 'text/javascript' }));

@@ -5,7 +5,7 @@ export interface Host {
   port: Port;
   /** What this kind of host serves besides the jobs' own calls. */
   calls?: ModelCalls;
-  stop(): void;
+  stop: () => void;
 }
 
 /** `onDeath` is called later, if the host fails to load or its process is killed. */

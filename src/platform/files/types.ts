@@ -9,14 +9,14 @@ export interface LocalFile {
 export interface RangeReader {
   size: number;
   /** Stops short at the end of the file. */
-  read(start: number, end: number): Promise<Uint8Array<ArrayBuffer>>;
-  close(): void;
+  read: (start: number, end: number) => Promise<Uint8Array<ArrayBuffer>>;
+  close: () => void;
 }
 
 export interface RangeWriter {
-  write(position: number, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  write: (position: number, bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
   /** Only after this is the file sure to hold what was written. */
-  close(): Promise<void>;
+  close: () => Promise<void>;
 }
 
 /**
@@ -25,24 +25,24 @@ export interface RangeWriter {
  */
 export interface Files {
   /** A new name that `clearTemporary` clears at a later launch. Nothing is created yet. */
-  temporaryPath(extension: string): string;
+  temporaryPath: (extension: string) => string;
   /** Removes the temporary files of earlier launches, and spares those of other open tabs. */
-  clearTemporary(): Promise<void>;
+  clearTemporary: () => Promise<void>;
   /** Rejects if there is no such file. */
-  open(path: string): Promise<LocalFile>;
-  exists(path: string): Promise<boolean>;
+  open: (path: string) => Promise<LocalFile>;
+  exists: (path: string) => Promise<boolean>;
   /** The paths of what lies directly in the folder, which need not exist. */
-  list(folder: string): Promise<string[]>;
+  list: (folder: string) => Promise<string[]>;
   /** A rename: `to` never holds part of a file. */
-  move(from: string, to: string): Promise<void>;
+  move: (from: string, to: string) => Promise<void>;
   /** Takes a recording in, whole or not at all. Afterwards use `open(to)`, not `file`. */
-  keep(file: LocalFile, to: string): Promise<void>;
+  keep: (file: LocalFile, to: string) => Promise<void>;
   /** Removes a file or a whole folder, if it is there. */
-  remove(path: string): Promise<void>;
-  freeBytes(): Promise<number>;
+  remove: (path: string) => Promise<void>;
+  freeBytes: () => Promise<number>;
   /** Whether a full disk explains an error that a write has just thrown. */
-  isOutOfSpace(error: unknown): boolean;
-  openReader(file: LocalFile): Promise<RangeReader>;
+  isOutOfSpace: (error: unknown) => boolean;
+  openReader: (file: LocalFile) => Promise<RangeReader>;
   /** Creates the file at a path that `temporaryPath` gave. */
-  openWriter(path: string): Promise<RangeWriter>;
+  openWriter: (path: string) => Promise<RangeWriter>;
 }
