@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { haptics } from './haptics';
 import { Icon, type IconName } from './icon';
-import { Text } from './text';
+import { Text, useLargeText } from './text';
 import { useColors } from './theme';
 import { radius, space, stage } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
@@ -30,6 +30,7 @@ export function Button({
   ...props
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  const showsIcon = !useLargeText() || iconOnly;
   const [color, backgroundColor, borderColor] = {
     primary: [stage.ink, stage.bulb, stage.bulb],
     secondary: [colors.text, colors.surface, colors.line],
@@ -54,7 +55,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
-        icon && <Icon name={icon} size={20} color={color} />
+        icon && showsIcon && <Icon name={icon} size={20} color={color} />
       )}
       {!iconOnly && (
         <Text variant="label" center style={[styles.label, { color }]}>

@@ -9,6 +9,11 @@ export type PageTitleComponent = (props: { title: string; dark?: boolean }) => R
 
 export interface Typeface {
   display: TextStyle;
+  /** How all text breaks into lines. */
+  wrapping?: TextStyle;
   /** The part of the reader's chosen text size that React Native does not apply by itself. */
   zoom: number;
 }
+
+/** Until its result is called, a browser asks before it reloads, and its Back calls `onBack`. */
+export type HoldPage = (onBack: () => void) => () => void;

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { create } from 'zustand';
 
 import { Button } from './button';
@@ -7,9 +7,13 @@ import type { IconName } from './icon';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
+const DOUBLE_TAP_MS = 500;
+
 interface Question<Value> {
   title: string;
   message?: string;
+  /** It takes another question's place, so it must not catch the second half of a double tap. */
+  followUp?: boolean;
   options: { value: Value; label: string; icon?: IconName; destructive?: boolean }[];
 }
 
@@ -64,16 +68,28 @@ export function DialogHost(): ReactNode {
   return (
     <Sheet visible={resolve !== undefined} title={question.title} onClose={cancelDialog}>
       {question.message ? <Text tone="muted">{question.message}</Text> : null}
-      {question.options.map(({ label, icon, destructive }, option) => (
-        <Button
-          key={question.title + label}
-          kind={destructive ? 'danger' : 'secondary'}
-          icon={icon}
-          label={label}
-          onPress={() => answer(option)}
-        />
-      ))}
+      <Options key={question.title} {...question} />
       <Button kind="quiet" label={t`Cancel`} onPress={cancelDialog} />
     </Sheet>
   );
+}
+
+function Options({ options, followUp }: Question<unknown>): ReactNode {
+  const [waiting, setWaiting] = useState(followUp);
+  useEffect(() => {
+    if (!followUp) return;
+    const timer = setTimeout(() => setWaiting(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [followUp]);
+
+  return options.map(({ label, icon, destructive }, option) => (
+    <Button
+      key={label}
+      kind={destructive ? 'danger' : 'secondary'}
+      icon={icon}
+      label={label}
+      disabled={waiting}
+      onPress={() => answer(option)}
+    />
+  ));
 }

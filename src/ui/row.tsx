@@ -4,7 +4,7 @@ import { StyleSheet, View, type FlatListProps, type Role } from 'react-native';
 import { haptics } from './haptics';
 import { Icon, type IconName } from './icon';
 import { layout } from './layout';
-import { Text, type TextProps } from './text';
+import { Text, useLargeText, type TextProps } from './text';
 import { useColors } from './theme';
 import { radius, space } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
@@ -34,17 +34,20 @@ export function Row({
   ...props
 }: RowProps): ReactNode {
   const colors = useColors();
+  // Large text needs the width more than a picture does.
+  const largeText = useLargeText();
+  const picture = icon ? (
+    <Icon name={icon} color={tone === 'danger' ? colors.danger : colors.accent} />
+  ) : (
+    leading
+  );
   const press = () => {
     haptics.select();
     onPress();
   };
   return (
     <Touchable {...props} onPress={press} style={[styles.row, props.style]}>
-      {icon ? (
-        <Icon name={icon} color={tone === 'danger' ? colors.danger : colors.accent} />
-      ) : (
-        leading
-      )}
+      {!largeText && picture}
       <View style={layout.fill}>
         <Text tone={tone}>{label}</Text>
         {detail ? (

@@ -1,6 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
@@ -24,8 +32,6 @@ interface SheetProps extends SheetControl {
   onClosed?: () => void;
   /** Turn it off for content that scrolls by itself. */
   scroll?: boolean;
-  /** Takes the full height, so that the sheet keeps still while its content changes. */
-  tall?: boolean;
   children: ReactNode;
 }
 
@@ -35,12 +41,14 @@ export function Sheet({
   onClose,
   onClosed,
   scroll = true,
-  tall,
   children,
 }: SheetProps): ReactNode {
   const { t } = useLingui();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  // In a desktop window the bottom edge is far from everything.
+  const floats = Math.min(width, height) > CONTENT_WIDTH + 2 * space.huge;
   const { present, openness } = usePresence(visible, onClosed);
   const translateY = openness.interpolate({
     inputRange: [0, 1],
@@ -70,7 +78,7 @@ export function Sheet({
           onAccessibilityEscape={onClose}
           style={[
             styles.panel,
-            tall && layout.fill,
+            floats && styles.floating,
             {
               backgroundColor: colors.ground,
               borderColor: colors.line,
@@ -129,6 +137,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderBottomWidth: 0,
   },
+  floating: { marginVertical: 'auto', borderRadius: radius.sheet, borderBottomWidth: 1 },
   header: { flexDirection: 'row', alignItems: 'center', padding: space.s, paddingLeft: space.l },
   content: { gap: space.m, padding: space.l, paddingTop: space.xs },
   unscrolled: { flexGrow: 1, flexShrink: 1 },

@@ -28,7 +28,7 @@ type Variant = keyof typeof VARIANTS;
 export function typeStyle(variant: Variant): TextStyle {
   const { size, line, maxScale, face } = VARIANTS[variant];
   const zoom = Math.min(typeface.zoom, maxScale);
-  return { ...face, fontSize: size * zoom, lineHeight: line * zoom };
+  return { ...face, ...typeface.wrapping, fontSize: size * zoom, lineHeight: line * zoom };
 }
 
 /** Whether text is so large that things which share a row should each take their own. */

@@ -1,8 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect } from 'react';
 
 import { confirm } from './dialog';
+import { goBack } from './go-back';
+import { holdPage } from './hold-page';
 
 /**
  * Asks before a screen with unsaved work is left, by button or by gesture. The function that it
@@ -20,5 +23,6 @@ export function useLeaveGuard(
   }
 
   usePreventRemove(unsaved, ({ data }) => void guard(() => navigation.dispatch(data.action)));
+  useEffect(() => (unsaved ? holdPage(goBack) : undefined), [unsaved]);
   return guard;
 }

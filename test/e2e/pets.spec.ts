@@ -25,7 +25,7 @@ test('acceptance checks 1 and 2: from a fresh install to a sassy beagle', async 
     await page.getByRole('radio', { name }).click();
   }
   await expect(heading(page, 'Sassy')).toBeVisible();
-  await button(page, 'Done').dblclick();
+  await button(page, 'Done').click();
   await expect(button(page, 'Biscuit, Dog · Beagle · Sassy')).toBeVisible();
 
   await page.reload();
@@ -71,12 +71,14 @@ test("the browser's Back asks before typed text is lost", async ({ page }) => {
   await page.goto('/');
   await button(page, 'Add a pet').click();
   await field(page, 'Name').fill('Mochi');
-  await page.goBack();
+  // Playwright would wait for a page that never comes.
+  const pressBack = () => void page.goBack().catch(() => undefined);
+  pressBack();
   await button(page, 'Cancel').click();
   await expect(field(page, 'Name')).toHaveValue('Mochi');
   await expect(page).toHaveURL('/pet');
 
-  await page.goBack();
+  pressBack();
   await button(page, 'Discard').click();
   await expect(heading(page, 'Pets')).toBeVisible();
   await expect(page).toHaveURL('/');

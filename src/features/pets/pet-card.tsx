@@ -8,11 +8,10 @@ import { asTyped } from '@/i18n/as-typed';
 import { gelOf } from '@/ui/art/pet-figure';
 import { PetStage } from '@/ui/art/pet-stage';
 import { haptics } from '@/ui/haptics';
-import { IconButton } from '@/ui/icon-button';
+import { Icon } from '@/ui/icon';
 import { Reveal } from '@/ui/motion';
 import { Strap } from '@/ui/strap';
 import { Text, useLargeText } from '@/ui/text';
-import { OnStage } from '@/ui/theme';
 import { radius, space, stage } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
@@ -91,14 +90,11 @@ function PetCard({ pet, children }: { pet: Pet; children: ReactNode }): ReactNod
       >
         {children}
       </Touchable>
-      <OnStage>
-        <IconButton
-          icon="more"
-          label={t`Edit or delete ${name}`}
-          onPress={openMenu}
-          style={styles.more}
-        />
-      </OnStage>
+      <Touchable aria-label={t`Edit or delete ${name}`} onPress={openMenu} style={styles.more}>
+        <View style={styles.dots}>
+          <Icon name="more" size={20} color={stage.cream} />
+        </View>
+      </Touchable>
     </View>
   );
 }
@@ -106,12 +102,6 @@ function PetCard({ pet, children }: { pet: Pet; children: ReactNode }): ReactNod
 const styles = StyleSheet.create({
   cell: { paddingHorizontal: space.m / 2, paddingTop: space.m },
   summary: { paddingTop: space.xs },
-  more: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    borderTopRightRadius: radius.tight,
-    borderBottomLeftRadius: radius.tight,
-    backgroundColor: stage.velvetShade,
-  },
+  more: { position: 'absolute', top: 0, right: 0, alignItems: 'flex-end', padding: space.s },
+  dots: { paddingHorizontal: space.xs, borderRadius: radius.tight, backgroundColor: stage.night },
 });

@@ -69,6 +69,16 @@ test.each([
   expect(getClips().map(({ id }) => id)).toEqual(left);
 });
 
+test('a double tap on Delete does not also confirm it', async () => {
+  const { user, press } = await openApp('/', { pets });
+  await press('Edit or delete Mochi');
+  await user.press(screen.getByRole('button', { name: 'Delete' }));
+  await press('Delete');
+
+  expect(await heading('Delete Mochi?')).toBeOnTheScreen();
+  expect(savedPets()).toHaveLength(2);
+});
+
 test('the switcher changes the active pet and closes', async () => {
   await openApp('/', { pets });
   screen.unmount();

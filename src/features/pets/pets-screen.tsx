@@ -72,6 +72,7 @@ function Bill({ headliner }: { headliner: Pet }): ReactNode {
   return (
     <FlatList
       key={columns}
+      testID="pet-list"
       data={others}
       numColumns={columns}
       initialNumToRender={2}

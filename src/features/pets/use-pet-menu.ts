@@ -19,13 +19,13 @@ export function usePetMenu(pet: Pet): () => Promise<void> {
   const name = asTyped(pet.name);
 
   function askToDelete(): Promise<'pet' | 'pet-and-clips' | null> {
-    const title = t`Delete ${name}?`;
+    const question = { title: t`Delete ${name}?`, followUp: true };
     if (clipCount === 0) {
       const options = [{ value: 'pet' as const, label: t`Delete`, destructive: true }];
-      return choose({ title, message: t`This can't be undone.`, options });
+      return choose({ ...question, message: t`This can't be undone.`, options });
     }
     return choose({
-      title,
+      ...question,
       message: t`${plural(clipCount, {
         one: 'This pet has # clip. If you keep it, it will show as “Unknown pet”.',
         other: 'This pet has # clips. If you keep them, they will show as “Unknown pet”.',

@@ -70,13 +70,11 @@ function Quiz({ title, pet }: { title: string; pet: Pet }): ReactNode {
   useSystemBack(stepBack);
   useEffect(() => page.current?.scrollTo({ y: 0, animated: false }), [step, result]);
 
-  const footer = result ? (
+  const footer = result && (
     <ButtonRow>
       <Button kind="secondary" label={t`Retake`} onPress={() => setProgress(START)} />
       <Button label={t`Done`} busy={saving} onPress={finish} />
     </ButtonRow>
-  ) : (
-    <Button kind="quiet" label={t`Pick from a list instead`} onPress={() => setPicking(true)} />
   );
 
   return (
@@ -99,6 +97,12 @@ function Quiz({ title, pet }: { title: string; pet: Pet }): ReactNode {
             question={questions[step]}
             earlier={answers[step]}
             onAnswer={answer}
+          />
+          <Button
+            kind="quiet"
+            label={t`Pick from a list instead`}
+            onPress={() => setPicking(true)}
+            style={styles.last}
           />
         </>
       )}
@@ -124,6 +128,7 @@ function QuizProgress({ number, count }: { number: number; count: number }): Rea
 }
 
 const styles = StyleSheet.create({
+  last: { marginTop: 'auto' },
   progress: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -150,8 +150,7 @@ export function createCollection<Value>({
 export function eraseCollections(): Promise<boolean> {
   return write(async () => {
     const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(ERASABLE_ROOT));
-    // Phones refuse an empty list of keys.
-    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+    await AsyncStorage.multiRemove(keys);
     await Promise.all(loaders.map((load) => load()));
   });
 }

@@ -5,6 +5,8 @@ import { DOG_BREEDS } from './dog-breeds';
 
 /** A table's columns. An empty one is as in English, and a last one holds nicknames and readings. */
 const COLUMNS: Locale[] = ['en', 'ja', 'es', 'de', 'fr', 'pt'];
+const ENGLISH = COLUMNS.indexOf('en');
+const NICKNAMES = COLUMNS.length;
 
 const HIRAGANA_TO_KATAKANA = 0x60;
 
@@ -28,17 +30,20 @@ function breedsIn(table: string) {
 const BREEDS = { cat: breedsIn(CAT_BREEDS), dog: breedsIn(DOG_BREEDS) };
 
 /**
- * The names, in `locale`, of the breeds that match in any language. Those that start with the query
- * come first, then those that hold it. With no query it lists them all, "Mixed" first.
+ * The names, in `locale`, of the breeds that match in that language, in English or by a nickname.
+ * Those that start with the query come first. With no query it lists them all, "Mixed" first.
  */
 export function searchBreeds(species: Species, locale: Locale, query: string): string[] {
   const wanted = fold(query);
+  const local = COLUMNS.indexOf(locale);
   const [mixed] = BREEDS[species];
   const collator = new Intl.Collator(locale);
   return BREEDS[species]
-    .filter(({ keys }) => keys.some((key) => key.includes(wanted)))
+    .filter(({ keys }) =>
+      [local, ENGLISH, NICKNAMES].some((column) => keys[column]?.includes(wanted)),
+    )
     .map((breed) => {
-      const column = breed.names[COLUMNS.indexOf(locale)] ? COLUMNS.indexOf(locale) : 0;
+      const column = breed.names[local] ? local : ENGLISH;
       const key = breed.keys[column];
       const merits = [key.startsWith(wanted), key.includes(wanted), breed === mixed];
       return { name: breed.names[column], merit: merits.filter(Boolean).length };

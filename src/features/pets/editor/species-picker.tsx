@@ -6,7 +6,9 @@ import { SPECIES_LABELS } from '@/i18n/labels';
 import { SPECIES, type Personality, type Species } from '@/pipeline/types';
 import { PetStage } from '@/ui/art/pet-stage';
 import { haptics } from '@/ui/haptics';
+import { ChoiceRow, RowGroup } from '@/ui/row';
 import { Strap } from '@/ui/strap';
+import { useLargeText } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { palettes, radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -23,6 +25,20 @@ interface SpeciesPickerProps {
 export function SpeciesPicker({ value, personality, onChange }: SpeciesPickerProps): ReactNode {
   const { t } = useLingui();
   const { accent } = useColors();
+  if (useLargeText()) {
+    return (
+      <RowGroup role="radiogroup" label={t`Species`}>
+        {SPECIES.map((species) => (
+          <ChoiceRow
+            key={species}
+            label={t(SPECIES_LABELS[species])}
+            selected={species === value}
+            onPress={() => onChange(species)}
+          />
+        ))}
+      </RowGroup>
+    );
+  }
   return (
     <View role="radiogroup" aria-label={t`Species`} style={styles.pair}>
       {SPECIES.map((species) => {
