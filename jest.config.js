@@ -2,7 +2,7 @@ const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 const expoPreset = require('jest-expo/jest-preset');
 
 /** Packages that ship only ES modules, beyond those that jest-expo already transforms. */
-const ES_MODULES = ['@shopify/react-native-skia', '@formatjs', 'birpc'];
+const ES_MODULES = ['@shopify/react-native-skia', '@formatjs', '@litertjs/[^/]+/dist', 'birpc'];
 
 const [untransformed, ...babelInternals] = expoPreset.transformIgnorePatterns;
 
@@ -24,7 +24,7 @@ function transforms(babelOptions) {
   return {
     [SCRIPTS]: babel,
     '\\.mjs$': babel,
-    '\\.(tflite|wasm|html|ttf)$': '<rootDir>/test/jest/asset-transformer.js',
+    '\\.(tflite|html|ttf)$': '<rootDir>/test/jest/asset-transformer.js',
   };
 }
 

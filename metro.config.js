@@ -3,7 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-config.resolver.assetExts.push('tflite', 'wasm');
+config.resolver.assetExts.push('tflite');
 
 // A Python environment and training data hold more files than the whole app.
 config.resolver.blockList.push(/[\\/]training[\\/](\.venv|work)[\\/]/);

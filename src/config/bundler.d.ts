@@ -17,7 +17,3 @@ declare module '*.ttf' {
   const asset: number;
   export default asset;
 }
-declare module '*.wasm' {
-  const asset: number;
-  export default asset;
-}

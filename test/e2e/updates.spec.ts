@@ -15,7 +15,7 @@ test.use({
   serviceWorkers: 'allow',
   dist: async ({}, provide, { outputDir }) => {
     const copy = path.join(outputDir, 'dist');
-    await cp(appDist, copy, { recursive: true });
+    await cp(appDist, copy, { recursive: true, filter: (file) => !file.endsWith('.gz') });
     await provide(copy);
     await rm(copy, { recursive: true, force: true });
   },
