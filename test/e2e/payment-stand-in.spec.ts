@@ -5,16 +5,16 @@ import { glob } from 'tinyglobby';
 import { button } from '../clips/browser';
 import { appDist, expect, test } from './support';
 import { seedApp } from './support/app-state';
-import { browserPath } from './support/browser';
 import { buildForTests } from './support/build-app';
 
-const dist = `${appDist}-failing`;
-test.use({ dist });
-test.skip(!browserPath, 'needs Chrome or Chromium');
+const failingDist = `${appDist}-failing`;
 
-test.beforeAll(async () => {
-  test.setTimeout(900_000);
-  await buildForTests(dist, { PAYMENT_STAND_IN: 'failing' });
+test.describe.configure({ timeout: 900_000 });
+test.use({
+  dist: async ({ requirements: _ }, provide) => {
+    await buildForTests(failingDist, { PAYMENT_STAND_IN: 'failing' });
+    await provide(failingDist);
+  },
 });
 
 async function holdsStandIn(build: string) {
@@ -39,6 +39,6 @@ test('acceptance check 12: a failed purchase shows an error, and the user stays 
   expect(JSON.parse(stored!).value).toMatchObject({ status: 'none', subscriptionId: null });
 });
 
-test('only the build setting brings the stand-in into a bundle', async () => {
+test('only the build setting brings the stand-in into a bundle', async ({ dist }) => {
   expect([await holdsStandIn(dist), await holdsStandIn(appDist)]).toEqual([true, false]);
 });

@@ -14,27 +14,22 @@ import { reportCaught } from './crash-reports';
 import { restart } from './restart';
 
 /** Takes the root layout's place when a screen throws, so it brings its own provider. */
-export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
+export function ErrorBoundary({ error }: ErrorBoundaryProps): ReactNode {
   useEffect(() => reportCaught(error), [error]);
   return (
     <I18nProvider i18n={i18n}>
-      <Apology onRetry={() => void retry()} />
+      <Apology />
     </I18nProvider>
   );
 }
 
-function Apology({ onRetry }: { onRetry: () => void }): ReactNode {
+function Apology(): ReactNode {
   const { t } = useLingui();
   return (
     <Screen
       title={t`Please stand by`}
       back={false}
-      footer={
-        <>
-          <Button label={t`Back to my pets`} icon="paw" onPress={restart} />
-          <Button label={t`Try again`} kind="quiet" onPress={onRetry} />
-        </>
-      }
+      footer={<Button label={t`Back to my pets`} icon="paw" onPress={restart} />}
     >
       <EmptyState
         art={<PetStage species="dog" personality="shy" style={styles.stage} />}

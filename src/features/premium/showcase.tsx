@@ -22,7 +22,7 @@ const HOUSE_GUESTS: Guest[] = [
 export function Showcase({ onAir }: { onAir: boolean }): ReactNode {
   const { t } = useLingui();
   const pet = useActivePet();
-  const line = onAir ? t`Get my good side.` : t`Tell me you filmed that.`;
+  const line = onAir ? t`I was born for this.` : t`Tell me you filmed that.`;
   // On a short screen the stage gives way to the words.
   const tall = useWindowDimensions().height >= TALL_SCREEN;
   return (
