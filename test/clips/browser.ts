@@ -15,10 +15,15 @@ export async function openVideo(page: Page, file: Upload) {
   await pick(page, file);
 }
 
+/** Waits until the whole video is analysed. */
+export async function analysed(page: Page) {
+  await page.getByRole('slider').waitFor();
+  await page.getByText('Reading postures').waitFor({ state: 'detached', timeout: 150_000 });
+}
+
 export async function expectSaved(page: Page) {
-  await expect(page.getByRole('heading', { name: 'Saved to Clips' })).toBeVisible({
-    timeout: 120_000,
-  });
+  const outcome = page.getByRole('heading', { name: /Saved to Clips|Export stopped/ });
+  expect(await outcome.textContent({ timeout: 120_000 })).toBe('Saved to Clips');
 }
 
 export async function exportVideo(page: Page, file: string) {
@@ -55,5 +60,33 @@ export async function storedFiles(page: Page) {
   });
   return Object.fromEntries(
     found.map(([path, url]) => [path, Buffer.from(url.split(',')[1], 'base64')]),
+  );
+}
+
+/** Writes the same contents to each path, a folder deep, among the app's files. */
+export async function storeFiles(page: Page, paths: string[], contents: Buffer) {
+  await page.evaluate(
+    async (given) => {
+      const root = await navigator.storage.getDirectory();
+      const bytes = Uint8Array.from(atob(given.base64), (letter) => letter.charCodeAt(0));
+      for (const [folder, name] of given.paths.map((path) => path.split('/'))) {
+        const parent = await root.getDirectoryHandle(folder, { create: true });
+        const stream = await (await parent.getFileHandle(name, { create: true })).createWritable();
+        await stream.write(bytes);
+        await stream.close();
+      }
+    },
+    { paths, base64: contents.toString('base64') },
+  );
+}
+
+export async function storeRecords(page: Page, collection: string, values: { id: string }[]) {
+  const entries = values.map((value) => [
+    `pet-camera/${collection}/${value.id}`,
+    JSON.stringify({ version: 1, value }),
+  ]);
+  await page.evaluate(
+    (all) => all.forEach(([key, text]) => localStorage.setItem(key, text)),
+    entries,
   );
 }

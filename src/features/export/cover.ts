@@ -3,7 +3,7 @@ import type { Overlay, VideoInfo } from '@/media/types';
 import { bubblesAt } from '@/pipeline/bubble/motion';
 import { clamp } from '@/pipeline/bubble/spring';
 import { exportStage } from '@/pipeline/bubble/stage';
-import { headAt } from '@/pipeline/captions/timeline';
+import { indexAt } from '@/pipeline/captions/timeline';
 import type { ShownCaption } from '@/pipeline/types';
 
 /** A bubble has stopped wobbling by this age. */
@@ -19,7 +19,7 @@ export function coverOf(
   if (!caption || shownMs(caption) <= 0) return { atMs: video.durationMs / 2 };
 
   const atMs = Math.max(caption.t, 0) + Math.min(SETTLED_MS, shownMs(caption) / 2);
-  const head = headAt(timeline, atMs);
+  const head = timeline.heads.at(indexAt(timeline.heads, atMs));
   const bubble = bubblesAt(timeline, atMs, exportStage(video), (_, i) => bubbles[i].size).at(-1)
     ?.sprites.front;
   if (!head || !bubble) return { atMs };

@@ -41,6 +41,7 @@ export function useExport(job: ExportJob, onSetback: (setback: Setback) => void)
         );
         haptics.success();
       } catch (error) {
+        if (mounted && !(error instanceof VideoError)) console.error('The export failed', error);
         const lost = job.source === 'live' && isBeyondRetry(error) && (await isLost(job));
         return lost ? { kind: 'lost' } : { kind: 'failed', error };
       }

@@ -60,7 +60,8 @@ export function CaptionEditor({ video, info, pet, voice }: CaptionEditorProps): 
 
   function exportClip(): void {
     if (!requirePremium()) return;
-    const id = randomUUID();
+    // The same captions make the same clip, however often the button is pressed.
+    const id = exported.history === history ? exported.id : randomUUID();
     setExported({ id, history });
     openExport({ id, petId: pet.id, source: 'album', timeline, openFootage: async () => video });
   }
