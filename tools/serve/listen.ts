@@ -12,7 +12,7 @@ export interface AppServer {
 
 /** Serves `app` to this machine only. Port 0 takes a free one. */
 export async function listen(app: Hono, port: number): Promise<AppServer> {
-  const listener = getRequestListener(app.fetch, { overrideGlobalObjects: false });
+  const listener = getRequestListener(app.fetch);
   const server = createServer((request, response) => void listener(request, response));
   await once(server.listen(port, '127.0.0.1'), 'listening');
   return {

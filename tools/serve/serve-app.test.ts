@@ -4,13 +4,16 @@ import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
 import { Hono } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
 
 import { serveApp } from './serve-app';
 
 const SCRIPT = '/_expo/static/entry-1a2b.js';
 const folder = mkdtempSync(path.join(tmpdir(), 'pet-camera-'));
 const dist = path.join(folder, 'dist');
-const backend = new Hono().get('/health', (context) => context.text('well'));
+const backend = new Hono().post('/echo', bodyLimit({ maxSize: 100 }), async (context) =>
+  context.text(await context.req.text()),
+);
 let server;
 const get = (address) => fetch(server.url + address);
 
@@ -44,8 +47,10 @@ test('a script comes compressed, to be kept', async () => {
   expect(response.headers.get('cache-control')).toContain('immutable');
 });
 
-test('the backend answers under /api', async () => {
-  expect(await (await get('/api/health')).text()).toBe('well');
+test('the backend answers under /api, also to a request that states no length', async () => {
+  const body = new Blob(['hello']).stream();
+  const response = await fetch(`${server.url}/api/echo`, { method: 'POST', body, duplex: 'half' });
+  expect(await response.text()).toBe('hello');
 });
 
 test.each(['/_expo/static/gone.js', '/api/nothing', '/..%2Foutside.txt'])(
