@@ -66,6 +66,10 @@ for (const [name, source] of Object.entries({
   'real footage': async () => DOG,
   'a mirrored video': async () => sharedPath('formats/h264-mirrored.mp4'),
   'a video on its side': async () => sharedPath('formats/h264-rotate-270.mp4'),
+  'a see-through video': async () => {
+    await ffmpeg`-f lavfi -i color=gray@0:64x64:d=2,format=yuva420p ${scratch('clear.webm')}`;
+    return scratch('clear.webm');
+  },
   'a tiny video of one long frame': async () => {
     await ffmpeg`-f lavfi -i color=gray:48x64:r=0.5:d=2 ${scratch('still.mp4')}`;
     return scratch('still.mp4');

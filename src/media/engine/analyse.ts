@@ -3,6 +3,7 @@ import type { Sample } from '@/pipeline/types';
 import { letterboxOf } from '@/pipeline/vision/letterbox';
 import { FRAME_SIDE } from '@/pipeline/vision/models';
 import { createCanvas } from './canvas';
+import { pictureDrawer } from './draw-picture';
 import type { Video } from './open-video';
 import { pace } from './pace';
 import { picturesOf } from './pictures';
@@ -18,13 +19,13 @@ const SAMPLES_PER_BATCH = 3;
 /** The picture on show at each fifteenth of a second, whatever the video's own rate. */
 export async function* framesOf({ track, info, endS }: Video): AsyncGenerator<CanvasFrame> {
   const size = { width: info.width, height: info.height };
-  const box = letterboxOf(size);
   // Not `willReadFrequently`: that would bring each whole frame off the GPU before scaling it.
   const canvas = createCanvas({ width: FRAME_SIDE, height: FRAME_SIDE }, { alpha: false });
+  const draw = pictureDrawer(canvas, letterboxOf(size));
   let count = 0;
   for await (const { picture, atS, durationS } of pace(picturesOf(track, 0, endS), endS)) {
     for (; count * SAMPLE_INTERVAL_MS + ROUNDING_MS < (atS + durationS) * 1000; count++) {
-      picture.draw(canvas, box.x, box.y, box.w, box.h);
+      await draw(picture);
       const { buffer } = canvas.getImageData(0, 0, FRAME_SIDE, FRAME_SIDE).data;
       yield { t: count * SAMPLE_INTERVAL_MS, rgba: new Uint8Array(buffer), picture: size };
     }

@@ -4,6 +4,7 @@ import type { OverlayPlan } from '../protocol';
 import type { VideoInfo } from '../types';
 import { createBubblePainter } from './bubble-painter';
 import { createCanvas } from './canvas';
+import { pictureDrawer } from './draw-picture';
 import { addPicture } from './encoder';
 import type { Video } from './open-video';
 import { pace } from './pace';
@@ -22,6 +23,7 @@ export async function exportVideo(
   const { track, endS } = video;
   const size = exportSizeOf(video.info);
   const canvas = createCanvas(size, { alpha: false });
+  const draw = pictureDrawer(canvas, { x: 0, y: 0, w: size.width, h: size.height });
   const bubbles = createBubblePainter(canvas, overlay, job);
   // With the index at the end, as phones write it, no packet has to wait in memory.
   const format = new Mp4OutputFormat({ fastStart: false });
@@ -39,7 +41,7 @@ export async function exportVideo(
         await sound?.execute({ until: stepEndS });
       }
       // Rotation and mirroring are drawn into the picture before any text goes on it.
-      picture.draw(canvas, 0, 0, size.width, size.height);
+      await draw(picture);
       await bubbles.paint(atS * 1000);
       await encodeFrame(atS, durationS);
     }

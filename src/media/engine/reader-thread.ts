@@ -2,7 +2,7 @@ import type { Sample } from '@/pipeline/types';
 import type { ModelFrame } from '@/pipeline/vision/models';
 import { workerPort } from '../ports';
 import { connect } from '../protocol';
-import { failAs, VideoError } from '../video-error';
+import { VideoError } from '../video-error';
 import type { ReaderCalls } from './serve-reader';
 
 export interface CanvasFrame extends Omit<ModelFrame, 'rgb'> {
@@ -22,7 +22,7 @@ export function startReaderThread<Assets>(worker: Worker, assets: Promise<Assets
   worker.addEventListener('error', (event) => {
     thread.$close(new VideoError('interrupted', { cause: event.message }));
   });
-  const loaded = assets.then((all) => thread.load(all)).catch(failAs('interrupted'));
+  const loaded = assets.then((all) => thread.load(all));
   // A thread that was only warmed up has nobody to tell yet.
   loaded.catch(() => {});
 

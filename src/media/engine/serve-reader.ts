@@ -4,6 +4,7 @@ import { dropAlpha } from '@/pipeline/vision/letterbox';
 import { FRAME_SIDE, type ModelFrame, type Models } from '@/pipeline/vision/models';
 import { workerPort } from '../ports';
 import { connect } from '../protocol';
+import { failAs } from '../video-error';
 
 export interface ReaderCalls<Assets> {
   load: (assets: Assets) => Promise<void>;
@@ -18,7 +19,7 @@ export function serveReader<Assets>(loadModels: (assets: Assets) => Promise<Mode
 
   connect(workerPort(self), {
     async load(assets) {
-      reader = createPetReader(await loadModels(assets));
+      reader = createPetReader(await loadModels(assets).catch(failAs('interrupted')));
     },
     read(frame, rgba) {
       const sample = turn.then(() => {

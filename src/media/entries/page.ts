@@ -33,6 +33,5 @@ const port = textPort(
 );
 
 const readerUrl = URL.createObjectURL(new Blob([READER_SCRIPT], { type: 'text/javascript' }));
-let models: Promise<object> | undefined;
 
-serveEngine(port, (app) => startReaderThread(new Worker(readerUrl), (models ??= fetchModels(app))));
+serveEngine(port, (app) => startReaderThread(new Worker(readerUrl), fetchModels(app)));

@@ -136,6 +136,21 @@ async function expectCleanRecovery() {
     });
   });
 
+  test('a missing encoder is named, and so is a decoder that fails on what it claims', async () => {
+    webViews.without = ['VideoEncoder'];
+    await expect(videoEngine.export(DOG, { overlay: NO_OVERLAY })).rejects.toMatchObject({
+      reason: 'no-encoder',
+    });
+
+    await webViews.mounted[0].evaluate(`void (VideoDecoder.prototype.decode = () => {
+      throw new DOMException('Decoder failure', 'EncodingError');
+    })`);
+    await expect(videoEngine.probe(DOG)).rejects.toMatchObject({
+      reason: 'unsupported-codec',
+      detail: 'H.264, 640 × 360',
+    });
+  });
+
   test('a file that has gone is unreadable', async () => {
     await expect(videoEngine.probe(new File(Paths.cache, 'gone.mp4'))).rejects.toMatchObject({
       reason: 'unreadable',
