@@ -1,15 +1,24 @@
 /** fast-tflite over LiteRT.js, so the real models run. After HybridTfliteModel.cpp. */
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { TextDecoder } from 'node:util';
 
 export const tflite = { loads: 0, refusesToLoad: false };
 
-export async function loadTensorflowModel({ url }: { url: string }, delegates: string[]) {
-  // Required here, so that tests which never open the camera do not load the runtime.
-  const { loadAndCompile, Tensor }: typeof import('@litertjs/core') =
-    jest.requireActual('@litertjs/core');
+/** Required only here, so that tests which never open the camera do not pay for it. */
+export async function startLiteRt() {
+  // LiteRT starts by making a UTF-16 decoder, and Expo's knows only UTF-8.
+  const expoDecoder = globalThis.TextDecoder;
+  Object.assign(globalThis, { TextDecoder });
   await jest.requireActual<typeof import('@tools/node/models')>('@tools/node/models').loadRuntime();
+  globalThis.TextDecoder = expoDecoder;
+  return jest.requireActual<typeof import('@litertjs/core')>('@litertjs/core');
+}
 
+let liteRt: ReturnType<typeof startLiteRt> | undefined;
+
+export async function loadTensorflowModel({ url }: { url: string }, delegates: string[]) {
+  const { loadAndCompile, Tensor } = await (liteRt ??= startLiteRt());
   // A delegate may refuse a model, and here every one does.
   if (tflite.refusesToLoad || delegates.length > 0) {
     throw new Error('Failed to create TFLite interpreter!');

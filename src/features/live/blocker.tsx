@@ -59,7 +59,7 @@ export function Blocker({
   onRetry,
 }: {
   problem: LiveProblem;
-  onRetry(): void;
+  onRetry: () => void;
 }): ReactNode {
   const { t } = useLingui();
   const [showsSteps, setShowsSteps] = useState(false);

@@ -12,9 +12,9 @@ interface ControlBarProps {
   isLocked: boolean;
   showsSkeleton: boolean;
   recordButton: ReactNode;
-  onSwitchPet(): void;
-  onToggleSkeleton(): void;
-  onFlip(): void;
+  onSwitchPet: () => void;
+  onToggleSkeleton: () => void;
+  onFlip: () => void;
 }
 
 export function ControlBar({ isColumn, isLocked, ...props }: ControlBarProps): ReactNode {

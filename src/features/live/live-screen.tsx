@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { Redirect, Stack } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -65,7 +65,11 @@ function Studio({ pet }: { pet: Pet }): ReactNode {
     bottom: safe.bottom + (lowerThird?.height ?? 0) + (isSideways ? 0 : (controls?.height ?? 0)),
   };
   // A video has one orientation, so the screen keeps its own while one is being made.
-  const heldOrientation = width > height ? 'landscape' : 'portrait';
+  const held = width > height ? 'landscape' : 'portrait';
+  const options = useMemo(
+    () => ({ orientation: isRolling ? held : 'default' }) as const,
+    [isRolling, held],
+  );
 
   function askForAnotherLine(): void {
     if (captions.status === 'no_pet') return;
@@ -75,7 +79,7 @@ function Studio({ pet }: { pet: Pet }): ReactNode {
 
   return (
     <View role={live.problem ? undefined : 'main'} style={styles.studio}>
-      <Stack.Screen options={{ orientation: isRolling ? heldOrientation : 'default' }} />
+      <Stack.Screen options={options} />
       <Viewfinder
         live={live}
         captions={captions}
@@ -101,6 +105,7 @@ function Studio({ pet }: { pet: Pet }): ReactNode {
               <StatusLine
                 status={isReady ? captions.status : 'starting'}
                 gel={gels[pet.personality ?? 'curious']}
+                namesPosture={!showsSkeleton}
                 onAnotherLine={askForAnotherLine}
               />
               <View style={isSideways && styles.zoomAside}>

@@ -22,7 +22,7 @@ interface RecordButtonProps {
   state: RecordingState;
   /** Whether a recording could start now. A locked button always works: it leads to Premium. */
   isReady: boolean;
-  onPress(): void;
+  onPress: () => void;
 }
 
 export function RecordButton({ state, isReady, onPress }: RecordButtonProps): ReactNode {

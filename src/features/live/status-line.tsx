@@ -16,7 +16,9 @@ const PATIENCE_MS = 500;
 interface StatusLineProps {
   status: CaptionStatus | 'starting';
   gel: string;
-  onAnotherLine(): void;
+  /** The skeleton brings a chip of its own. */
+  namesPosture: boolean;
+  onAnotherLine: () => void;
 }
 
 /** The lower third: what the camera is waiting for, or the posture of a pet that has had its say. */
@@ -38,8 +40,14 @@ export function StatusLine(props: StatusLineProps): ReactNode {
   );
 }
 
-function Message({ status, gel, onAnotherLine }: StatusLineProps & { status: string }): ReactNode {
+function Message({
+  status,
+  gel,
+  namesPosture,
+  onAnotherLine,
+}: StatusLineProps & { status: string }): ReactNode {
   const { t } = useLingui();
+  const invitation = t`Tap for another line`;
   switch (status) {
     case 'starting':
       return (
@@ -57,8 +65,8 @@ function Message({ status, gel, onAnotherLine }: StatusLineProps & { status: str
         <Strap
           icon="shuffle"
           gel={gel}
-          label={t(POSTURE_LABELS[status])}
-          detail={t`Tap for another line`}
+          label={namesPosture ? t(POSTURE_LABELS[status]) : invitation}
+          detail={namesPosture ? invitation : undefined}
           onPress={onAnotherLine}
         />
       );

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Pet } from '@/features/pets/store';
 import { useLocale } from '@/features/settings/store';
@@ -15,18 +15,23 @@ import { gels, space, TOUCH_TARGET } from '@/ui/tokens';
 import { RecordingTimer } from './recording-timer';
 import type { RecordingState } from './use-recording';
 
+/** In a narrower window the language goes by its code, to leave the room to the pet's name. */
+const ROOMY_WIDTH = { back: 360, timer: 440 };
+
 interface TopBarProps {
   pet: Pet;
   recording: RecordingState;
-  onSwitchPet(): void;
-  onSwitchLanguage(): void;
+  onSwitchPet: () => void;
+  onSwitchLanguage: () => void;
 }
 
 export function TopBar({ pet, recording, onSwitchPet, onSwitchLanguage }: TopBarProps): ReactNode {
   const { t } = useLingui();
   const locale = useLocale();
   const language = LANGUAGE_NAMES[locale];
-  const isCrowded = useLargeText() || recording.phase === 'recording';
+  const { width } = useWindowDimensions();
+  const isCrowded =
+    useLargeText() || width < ROOMY_WIDTH[recording.phase === 'recording' ? 'timer' : 'back'];
   return (
     <View style={styles.bar}>
       {recording.phase === 'recording' ? (

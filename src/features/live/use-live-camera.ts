@@ -15,9 +15,9 @@ export interface LiveCamera {
   picture: Size | null;
   problem: LiveProblem | null;
   zoom: number;
-  zoomTo(factor: number): void;
-  flip(): void;
-  retry(): void;
+  zoomTo: (factor: number) => void;
+  flip: () => void;
+  retry: () => void;
 }
 
 /** Runs the camera while the screen shows, and passes on what is read in its frames. */

@@ -19,7 +19,7 @@ export interface LiveCaptions {
   status: CaptionStatus;
   /** A store, so that 15 samples a second render only what shows them. */
   latestSample: StoreApi<Sample | null>;
-  feed(sample: Sample, picture: Size): void;
+  feed: (sample: Sample, picture: Size) => void;
 }
 
 export function useLiveCaptions(pet: Pet): LiveCaptions {

@@ -22,7 +22,7 @@ export function useRecording(
   camera: Camera | null,
   director: CaptionDirector | null,
   petId: string,
-): { state: RecordingState; toggle(): void } {
+): { state: RecordingState; toggle: () => void } {
   const { t } = useLingui();
   const [state, setState] = useState<RecordingState>({ phase: 'idle' });
   const isTaken = useRef(false);

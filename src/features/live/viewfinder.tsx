@@ -22,7 +22,7 @@ interface ViewfinderProps {
   showsSkeleton: boolean;
   /** What the controls cover. */
   insets: Insets;
-  onTap(): void;
+  onTap: () => void;
 }
 
 /** The camera's picture with its bubble. */

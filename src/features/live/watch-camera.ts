@@ -7,10 +7,10 @@ import type { ReadFrame } from '@/platform/models/types';
 export type LiveProblem = CameraProblem | 'models';
 
 interface Watcher {
-  onOpen(camera: Camera): void;
+  onOpen: (camera: Camera) => void;
   /** `sample.t` is the moment it arrived, by `performance.now()`: when the user sees its effect. */
-  onSample(sample: Sample, picture: Size): void;
-  onProblem(problem: LiveProblem | null): void;
+  onSample: (sample: Sample, picture: Size) => void;
+  onProblem: (problem: LiveProblem | null) => void;
 }
 
 /** Settles when the last visit has let go of the camera. */

@@ -8,7 +8,7 @@ import { space, stage } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 /** Shows the zoom, and stands in for a pinch when the other hand holds a treat. */
-export function ZoomButton(props: { zoom: number; onZoom(factor: number): void }): ReactNode {
+export function ZoomButton(props: { zoom: number; onZoom: (factor: number) => void }): ReactNode {
   const { t, i18n } = useLingui();
   const isZoomed = props.zoom > 1;
   const factor = `${props.zoom.toLocaleString(i18n.locale, { maximumFractionDigits: 1 })}×`;

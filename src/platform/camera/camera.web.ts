@@ -1,4 +1,5 @@
 import { createSampleGate } from '@/pipeline/sampling';
+import type { CameraFrame } from '@/platform/models/reader.web';
 
 import { record } from './recorder.web';
 import { openStream, stopStream } from './stream.web';
@@ -7,7 +8,7 @@ import { frameVideo, onVideoFrames, video, videoCrop } from './zoomed-video.web'
 
 const MAX_ZOOM = 3;
 
-function offerFrames(signal: AbortSignal, onFrame: CameraOptions['onFrame']): void {
+function offerFrames(signal: AbortSignal, onFrame: CameraOptions<CameraFrame>['onFrame']): void {
   const isDue = createSampleGate();
   let busy = false;
   onVideoFrames(signal, (t) => {
@@ -18,7 +19,7 @@ function offerFrames(signal: AbortSignal, onFrame: CameraOptions['onFrame']): vo
   });
 }
 
-export const openCamera: OpenCamera = async ({ facing, onFrame, onProblem }) => {
+export const openCamera: OpenCamera<CameraFrame> = async ({ facing, onFrame, onProblem }) => {
   const { stream, mirrored } = await openStream(facing);
   const open = new AbortController();
   const { signal } = open;

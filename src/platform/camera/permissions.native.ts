@@ -31,6 +31,4 @@ export function obtainMicrophone(): Promise<boolean> {
 export const openSystemSettings: (() => Promise<void>) | undefined = () => Linking.openSettings();
 
 /** A phone's permissions change only while the app is away, and coming back reopens the camera. */
-export function onCameraPermissionChange(_callback: () => void): () => void {
-  return () => undefined;
-}
+export const onCameraPermissionChange: (callback: () => void) => () => void = () => () => undefined;

@@ -47,6 +47,8 @@ export async function record(limitMs: number, cameraClosed: AbortSignal): Promis
     const limit = setTimeout(stop, limitMs);
     cameraClosed.addEventListener('abort', stop, { signal });
     video.addEventListener('resize', stop, { signal });
+    // The footage is only in memory so far, so the browser asks before a reload.
+    addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
 
     const finished = new Promise<Footage>((resolve) => {
       // With no time slice the data comes once, at the end, after an error too.

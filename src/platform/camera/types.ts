@@ -12,15 +12,15 @@ export class CameraError extends Error {
   }
 }
 
-export interface CameraOptions {
+export interface CameraOptions<Frame = CameraFrame> {
   facing: Facing;
   /**
    * Gets up to 15 frames a second, upright and never mirrored. A frame is valid until the promise
    * resolves, and those that come meanwhile are dropped.
    */
-  onFrame(frame: CameraFrame): Promise<void>;
+  onFrame: (frame: Frame) => Promise<void>;
   /** Trouble after the camera has opened, and null if it passes. */
-  onProblem(problem: CameraProblem | null): void;
+  onProblem: (problem: CameraProblem | null) => void;
 }
 
 export interface Footage {
@@ -29,13 +29,13 @@ export interface Footage {
   /** When its first frame was on screen, by `performance.now()`. */
   startT: number;
   /** Frees its memory, once `file` has been stored. */
-  release?(): void;
+  release?: () => void;
 }
 
 export interface Recording {
   hasSound: boolean;
   /** It also ends by itself: at its limit, when the picture turns, and when the camera goes. */
-  stop(): void;
+  stop: () => void;
   finished: Promise<Footage>;
 }
 
@@ -44,14 +44,14 @@ export interface Camera {
   mirrored: boolean;
   maxZoom: number;
   /** From 1 to `maxZoom`. */
-  zoomTo(factor: number): void;
+  zoomTo: (factor: number) => void;
   /** Asks for the microphone, and records without sound if that is refused. */
-  record(limitMs: number): Promise<Recording>;
-  close(): Promise<void>;
+  record: (limitMs: number) => Promise<Recording>;
+  close: () => Promise<void>;
 }
 
 /**
  * Asks for permission if need be. One camera must have closed before the next is opened.
  * Rejects with a `CameraError` where the cause is known.
  */
-export type OpenCamera = (options: CameraOptions) => Promise<Camera>;
+export type OpenCamera<Frame = CameraFrame> = (options: CameraOptions<Frame>) => Promise<Camera>;

@@ -14,8 +14,11 @@ async function fetchModel(name: ModelName): Promise<Uint8Array> {
 
 /** For a classic worker, once in its life: LiteRT cannot be loaded twice. */
 export async function loadModels(): Promise<Models> {
-  // Emscripten's hook. Without it the .wasm file is looked for beside the worker's script.
-  Object.assign(self, { Module: { locateFile: (file: string) => SERVED_AT + file } });
+  // Without these hooks Emscripten looks for the .wasm file beside the worker's script, and logs
+  // LiteRT's routine notes as errors.
+  const locateFile = (file: string) => SERVED_AT + file;
+  const printErr = (line: string) => /^(INFO|WARNING)/.test(line) || console.error(line);
+  Object.assign(self, { Module: { locateFile, printErr } });
   const [[detector, keypoints, posture]] = await Promise.all([
     Promise.all(MODEL_NAMES.map(fetchModel)),
     loadLiteRt(SERVED_AT),
