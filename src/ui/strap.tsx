@@ -15,6 +15,8 @@ interface StrapProps {
   size?: 'chip' | 'name';
   /** Makes a chip cream, as a name is, so that it stands out on a stage. */
   bright?: boolean;
+  /** How many lines a chip's label may take before it is cut short. */
+  lines?: number;
   onPress?: () => void;
   accessibilityLabel?: string;
 }
@@ -55,14 +57,14 @@ function NameBars({ label, detail, gel = stage.bulb, icon }: StrapProps): ReactN
   );
 }
 
-function ChipBar({ label, detail, gel = stage.bulb, icon, bright }: StrapProps): ReactNode {
+function ChipBar({ label, detail, gel = stage.bulb, icon, bright, lines }: StrapProps): ReactNode {
   const { text, muted } = bright ? palettes.light : palettes.dark;
   return (
     <Bar
       color={bright ? stage.cream : palettes.dark.surface}
       block={<GelBlock gel={gel} icon={icon} />}
     >
-      <Text variant="small" numberOfLines={2} style={[styles.chipLabel, { color: text }]}>
+      <Text variant="small" numberOfLines={lines} style={[styles.chipLabel, { color: text }]}>
         {label}
       </Text>
       {detail ? (
@@ -118,6 +120,6 @@ const styles = StyleSheet.create({
   slant: { width: space.m, marginLeft: -1 },
   inked: { flexShrink: 1, color: stage.ink, paddingVertical: 2 },
   detail: { fontWeight: '600', paddingLeft: space.s },
-  chipLabel: { flexShrink: 1, fontWeight: '600', paddingVertical: 6 },
+  chipLabel: { flexShrink: 1, fontWeight: '600', marginVertical: 6 },
   chipDetail: { flexShrink: 1 },
 });

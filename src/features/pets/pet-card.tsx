@@ -57,8 +57,9 @@ export const SupportingAct = memo(function SupportingAct({
       <PetCard pet={pet}>
         <PetStage
           guests={[pet]}
+          still
           style={{ aspectRatio: columns > 1 ? 0.86 : 1.1 }}
-          strap={<Strap bright label={pet.name} gel={gelOf(pet)} />}
+          strap={<Strap bright lines={2} label={pet.name} gel={gelOf(pet)} />}
         />
         <Text variant="caption" tone="muted" style={styles.summary}>
           {summary}

@@ -24,6 +24,8 @@ type PetStageProps = (Guest | { guests: Guest[] }) & {
   proscenium?: boolean;
   /** Leaves the spotlight off. */
   unlit?: boolean;
+  /** Is lit from the start, as a stage that scrolls into view should be. */
+  still?: boolean;
   says?: string | null;
   /** A strap for the foot of the stage. The pets stand clear of it. */
   strap?: ReactNode;
@@ -37,6 +39,7 @@ export function PetStage({
   height,
   proscenium,
   unlit,
+  still,
   says,
   strap,
   style,
@@ -49,6 +52,7 @@ export function PetStage({
   const [foot, onFootLayout] = useSize();
 
   const spread = (Math.max(0, guests.length - 1) * GUEST_SPACING) / 2;
+  const Entrance = still ? View : Reveal;
   const paddingTop = proscenium ? VALANCE_HEIGHT : space.s;
   const shot =
     size && frame(size, POOL_REACH + spread, paddingTop + (bubble?.height ?? 0), foot?.height ?? 0);
@@ -60,7 +64,7 @@ export function PetStage({
           <Svg {...size} viewBox={shot.viewBox}>
             <Curtain />
           </Svg>
-          <Reveal key={[unlit, ...guests.map(gelOf)].join()} style={StyleSheet.absoluteFill}>
+          <Entrance key={[unlit, ...guests.map(gelOf)].join()} style={StyleSheet.absoluteFill}>
             <Svg {...size} viewBox={shot.viewBox}>
               {!unlit && (
                 <Spotlight
@@ -77,7 +81,7 @@ export function PetStage({
                 />
               ))}
             </Svg>
-          </Reveal>
+          </Entrance>
           <View style={[StyleSheet.absoluteFill, unlit && styles.unlit]}>
             {proscenium && <Valance />}
           </View>
