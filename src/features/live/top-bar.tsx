@@ -40,7 +40,12 @@ export function TopBar({ pet, recording, onSwitchPet, onSwitchLanguage }: TopBar
         <CameraControl icon="back" label={t`Back`} size={TOUCH_TARGET} onPress={goBack} />
       )}
       <View style={[layout.fill, styles.name]}>
-        <Strap label={pet.name} gel={gels[pet.personality ?? 'curious']} onPress={onSwitchPet} />
+        <Strap
+          label={pet.name}
+          lines={1}
+          gel={gels[pet.personality ?? 'curious']}
+          onPress={onSwitchPet}
+        />
       </View>
       <Strap
         icon="globe"
