@@ -45,7 +45,7 @@ function Grid({ all }: { all: Clip[] }): ReactNode {
       data={all}
       numColumns={columns}
       renderItem={renderItem}
-      ListHeaderComponent={isPremium ? null : <Lapsed />}
+      ListHeaderComponent={isPremium || all.length === 0 ? null : <Lapsed />}
       initialNumToRender={5}
       windowSize={7}
       style={styles.grid}

@@ -35,7 +35,9 @@ function Export({ id }: { id: string }): ReactNode {
   const { t } = useLingui();
   const isPremium = useIsPremium();
   const clip = useClip(id);
-  const [job] = useState(() => findJob(id));
+  const [job, setJob] = useState(() => findJob(id));
+  // Or a clip that another tab deletes would be made again.
+  if (clip && job) setJob(undefined);
   const [setback, setSetback] = useState<Setback | null>(isPremium ? null : { kind: 'cancelled' });
   useEffect(() => () => forgetJob(id), [id]);
 

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { requirePremium, useIsPremium } from '@/features/premium/gate';
 import { Button } from '@/ui/button';
@@ -23,7 +23,10 @@ interface ExportSetbackProps {
 export function ExportSetback({ job, setback, onRetry }: ExportSetbackProps): ReactNode {
   const { t } = useLingui();
   const isPremium = useIsPremium();
-  const isKept = recordings.useStore(({ records }) => job.id in records);
+  const [isKept] = useState(job.id in recordings.useStore.getState().records);
+  const fate = isKept
+    ? t`Your recording is safe. You can also finish it later, from the home screen.`
+    : t`Your recording couldn't be stored, and is lost if you leave this screen.`;
 
   async function discard(): Promise<void> {
     const question = { title: t`Discard this recording?`, message: t`It will be gone for good.` };
@@ -62,11 +65,7 @@ export function ExportSetback({ job, setback, onRetry }: ExportSetbackProps): Re
       <EmptyState
         icon={setback.kind === 'failed' ? 'warning' : 'pause'}
         title={t`Export stopped`}
-        message={
-          isKept
-            ? t`Your recording is safe. You can also finish it later, from the home screen.`
-            : undefined
-        }
+        message={job.source === 'live' ? fate : undefined}
       >
         {setback.kind === 'failed' && <Notice tone="error" message={t(causeOf(setback.error))} />}
       </EmptyState>

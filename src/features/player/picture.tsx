@@ -16,7 +16,7 @@ const BACKDROP = (
     height="100%"
     viewBox="-180 -100 360 260"
     preserveAspectRatio="none"
-    style={{ position: 'absolute', opacity: 0.6 }}
+    style={StyleSheet.absoluteFill}
   >
     <Curtain />
   </Svg>
@@ -55,7 +55,6 @@ const styles = StyleSheet.create({
     minHeight: 180,
     borderRadius: radius.tight,
     overflow: 'hidden',
-    backgroundColor: 'black',
   },
   strap: {
     position: 'absolute',

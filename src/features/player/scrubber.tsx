@@ -3,7 +3,7 @@ import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type DimensionValue, type GestureResponderEvent } from 'react-native';
 import { useStore } from 'zustand';
 
-import { radius, stage, TOUCH_TARGET } from '@/ui/tokens';
+import { radius, space, stage, TOUCH_TARGET } from '@/ui/tokens';
 import { useSize } from '@/ui/use-size';
 
 import { clockTime } from './clock-time';
@@ -103,6 +103,7 @@ const styles = StyleSheet.create({
   scrubber: {
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
+    outlineOffset: space.s,
     cursor: 'pointer',
     userSelect: 'none',
   },

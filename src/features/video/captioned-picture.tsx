@@ -41,7 +41,7 @@ export function CaptionedPicture({
   const picking = useAlbum((state) => state.picking);
 
   // The skeleton names the posture itself.
-  const strap = posture && !showsSkeleton && (
+  const strap = posture && !showsSkeleton && !waiting && (
     <Strap label={t(POSTURE_LABELS[posture])} gel={POSTURE_GELS[posture]} />
   );
 
@@ -75,6 +75,6 @@ export function CaptionedPicture({
 }
 
 const styles = StyleSheet.create({
-  waiting: { flex: 1, justifyContent: 'center', pointerEvents: 'none' },
+  waiting: { flex: 1, justifyContent: 'flex-end', paddingBottom: space.l, pointerEvents: 'none' },
   switch: { position: 'absolute', right: space.s, bottom: space.s },
 });
