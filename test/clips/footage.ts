@@ -6,14 +6,15 @@ import { clipPath } from '../support/footage';
 /** When the dog is in view in `filmVisit`, in seconds, and where its head stays (model-labelled). */
 export const VISIT = { from: 1.5, to: 4.5, length: 8, head: { x: 0.46, top: 0.51 } };
 
-/** An upright phone video, with sound: an empty flat, a sitting spaniel, and the flat again. */
+const WALL = '0xDCCBBD';
+
+/** An upright phone video, with sound: a bare wall, a sitting spaniel, and the wall again. */
 export async function filmVisit(file: string) {
   const { from, to, length } = VISIT;
-  const shot = (input: number, seconds: number) =>
-    `[${input}:v]fps=30,trim=duration=${seconds},scale=480:480,pad=480:854:0:374,setsar=1`;
-  const edit = `${shot(0, from)}[a];${shot(1, to - from)}[b];${shot(0, length - to)}[c];[a][b][c]concat=n=3,fps=30`;
-  await ffmpeg`-i ${clipPath('none-empty-flat')} -i ${clipPath('dog-spaniel-sit')}
-    -f lavfi -i ${`sine=duration=${length}`} -filter_complex ${edit} -map 2:a
+  const edit = `fps=30,trim=duration=${to - from},pad=480:854:0:374:${WALL},fps=30,
+    tpad=start_duration=${from}:stop_duration=${length - to}:color=${WALL}`;
+  await ffmpeg`-i ${clipPath('dog-spaniel-sit')} -f lavfi -i ${`sine=duration=${length}`}
+    -map 0:v -map 1:a -vf ${edit}
     -metadata location=+48.85+002.29/ -preset ultrafast -pix_fmt yuv420p -g 30 ${file}`;
   return file;
 }

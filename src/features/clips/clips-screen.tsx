@@ -20,9 +20,10 @@ export function ClipsScreen(): ReactNode {
   const { t } = useLingui();
   const all = useClips();
   const isEmpty = clips.useStore((state) => state.loaded) && all.length === 0;
+  if (isEmpty) return <NoClips />;
   return (
-    <Screen title={t`Clips`} scroll={isEmpty}>
-      {isEmpty ? <NoClips /> : <Grid all={all} />}
+    <Screen title={t`Clips`} scroll={false}>
+      <Grid all={all} />
     </Screen>
   );
 }
@@ -74,22 +75,20 @@ function NoClips(): ReactNode {
   const { t } = useLingui();
   const isPremium = useIsPremium();
   const pet = useActivePet();
+  const action = isPremium ? (
+    pet && <Button icon="camera" label={t`Open camera`} onPress={() => router.dismissTo('/live')} />
+  ) : (
+    <Button icon="lock" label={t`Unlock with Premium`} onPress={requirePremium} />
+  );
   return (
-    <EmptyState
-      icon="clips"
-      art={pet && <PetStage guests={[pet]} height={200} />}
-      title={t`No clips yet`}
-      message={t`Record a moment or export an album video, and it will be here, ready to share.`}
-    >
-      {!isPremium && <Button icon="lock" label={t`Unlock with Premium`} onPress={requirePremium} />}
-      {isPremium && pet && (
-        <Button
-          icon="camera"
-          label={t`Open the camera`}
-          onPress={() => router.dismissTo('/live')}
-        />
-      )}
-    </EmptyState>
+    <Screen title={t`Clips`} footer={action}>
+      <EmptyState
+        icon="clips"
+        art={pet && <PetStage guests={[pet]} height={200} />}
+        title={t`No clips yet`}
+        message={t`Record a moment or export an album video, and it will be here, ready to share.`}
+      />
+    </Screen>
   );
 }
 
