@@ -66,7 +66,7 @@ export const STYLES: Record<Personality, BubbleStyle> = {
     outline: 3,
     tiltDegrees: 0,
     body: burst,
-    tail: 'M-13 12L-17 49L-5 46L-6 64L16 36L7 38L17 14Z',
+    tail: 'M-17 14L-16 28Q-7 42 -2 64Q6 44 17 28V14Z',
     pattern: ({ x, y }) => [{ path: rays(x + y), color: LIGHT }],
   },
 

@@ -25,12 +25,6 @@ export function toView(point: Point, framing: Framing): Point {
   return { x: box.x + across * box.w, y: box.y + point.y * box.h };
 }
 
-export function toPicture(point: Point, framing: Framing): Point {
-  const box = pictureBox(framing);
-  const across = (point.x - box.x) / box.w;
-  return { x: framing.mirrored ? 1 - across : across, y: (point.y - box.y) / box.h };
-}
-
 export function boxToView(box: Box, framing: Framing): Box {
   const { w, h } = pictureBox(framing);
   const corner = toView({ x: framing.mirrored ? box.x + box.w : box.x, y: box.y }, framing);

@@ -1,3 +1,4 @@
+import { LOST_AFTER_MS } from '../sampling';
 import {
   MIN_CONFIDENCE,
   type Box,
@@ -14,8 +15,7 @@ import { headOf } from '../vision/head';
 import { BUBBLE_MS, captionAt, timelineSince } from './timeline';
 import type { Voice } from './voice';
 
-export const MIN_GAP_MS: Record<Frequency, number> = { calm: 4000, chatty: 2000 };
-const LOST_AFTER_MS = 2000;
+const MIN_GAP_MS: Record<Frequency, number> = { calm: 4000, chatty: 2000 };
 /** A bubble with less than this left would be gone from a new recording before it was read. */
 const LAST_MOMENT_MS = 1000;
 /** A box this near the picture's edge, as a share of the picture, goes on beyond it. */

@@ -1,4 +1,4 @@
-import type { Head, ShownCaption, Timeline } from '../types';
+import type { ShownCaption, Timeline } from '../types';
 
 /** How long a bubble stays when no other follows it. */
 export const BUBBLE_MS = 6000;
@@ -21,11 +21,6 @@ export function indexAt(entries: { t: number }[], t: number): number {
 export function captionAt({ captions }: Timeline, t: number): ShownCaption | undefined {
   const caption: ShownCaption | undefined = captions[indexAt(captions, t)];
   return caption && t < caption.endT ? caption : undefined;
-}
-
-/** Where the head was last seen, however long before `t`. */
-export function headAt({ heads }: Timeline, t: number): Head | undefined {
-  return heads[indexAt(heads, t)];
 }
 
 /** A bubble's place depends on the head's path since it appeared, so all of that path is kept. */
