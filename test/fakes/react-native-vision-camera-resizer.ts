@@ -14,6 +14,12 @@ const TURNS = {
   right: ({ x, y }: Point) => ({ x: y, y: 1 - x }),
 };
 
+const CORNERS = [
+  { x: 0, y: 0 },
+  { x: 1, y: 0 },
+  { x: 0, y: 1 },
+];
+
 function drawContained(frame: CameraBuffer, output: Uint8Array, side: number) {
   const isSideways = frame.orientation === 'left' || frame.orientation === 'right';
   const [across, down] = isSideways ? [frame.height, frame.width] : [frame.width, frame.height];
@@ -23,11 +29,16 @@ function drawContained(frame: CameraBuffer, output: Uint8Array, side: number) {
   const start = ((side - h) >> 1) * side + ((side - w) >> 1);
   const { scene } = frame;
 
+  // Turns and flips are affine, so three corners tell where every pixel comes from.
+  const [origin, right, below] = CORNERS.map(TURNS[frame.orientation]).map(({ x, y }) =>
+    frame.toScene({ x: frame.isMirrored ? 1 - x : x, y }),
+  );
   for (let row = 0; row < h; row++) {
+    const v = (row + 0.5) / h;
     for (let column = 0; column < w; column++) {
-      const point = TURNS[frame.orientation]({ x: (column + 0.5) / w, y: (row + 0.5) / h });
-      if (frame.isMirrored) point.x = 1 - point.x;
-      const { x, y } = frame.toScene(point);
+      const u = (column + 0.5) / w;
+      const x = origin.x + (right.x - origin.x) * u + (below.x - origin.x) * v;
+      const y = origin.y + (right.y - origin.y) * u + (below.y - origin.y) * v;
       const from = (((y * scene.height) | 0) * scene.width + ((x * scene.width) | 0)) * 3;
       const to = (start + row * side + column) * 3;
       for (let channel = 0; channel < 3; channel++)

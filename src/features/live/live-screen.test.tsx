@@ -94,13 +94,13 @@ describe('the camera', () => {
   });
 
   test('denied, it explains, opens the settings, and starts when allowed there', async () => {
-    phone.answer = jest.fn(async () => {
-      await new Promise((shown) => setTimeout(shown, 50));
-      await setAppState(Platform.OS === 'android' ? 'background' : 'inactive');
-      await setAppState('active');
-      return false;
-    });
+    let answer!: (isAllowed: boolean) => void;
+    phone.answer = jest.fn(() => new Promise<boolean>((resolve) => (answer = resolve)));
     const { user } = await openLiveCamera();
+    await waitFor(() => expect(phone.answer).toHaveBeenCalled());
+    await setAppState(Platform.OS === 'android' ? 'background' : 'inactive');
+    await act(async () => answer(false));
+    await setAppState('active');
     await user.press(await screen.findByRole('button', { name: 'Open settings' }));
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 
