@@ -13,7 +13,7 @@ const opened = browser.then((launched) => launched.newPage({ viewport: { width: 
 async function obey(order: Order) {
   const page = await opened;
   if (order[0] === 'run') return page.evaluate(order[1]);
-  if (order[0] === 'evaluate') return report('result', await page.evaluate(order[1]));
+  if (order[0] === 'evaluate') return report('result', String(await page.evaluate(order[1])));
   if (order[0] !== 'open') return (await page.context().newCDPSession(page)).send('Page.crash');
 
   page.on('crash', () => report('gone', ''));
