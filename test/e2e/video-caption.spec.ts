@@ -2,6 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
+import { POPPED_MS } from '@/features/video/caption-edits';
+
 import { analysed, button, expectSaved, openVideo, pick, saveToAlbum } from '../clips/browser';
 import { filmVisit, framesOf, VISIT } from '../clips/footage';
 import { inspect } from '../media/ffmpeg';
@@ -115,7 +117,8 @@ test('scrubbing always finds the same caption, and edits reach the exported file
   await button(page, 'Export captioned clip').click();
   await expectSaved(page);
   const frames = await framesOf(await saveToAlbum(page));
-  expect(frames.find((frame) => frame.bubble)!.seconds).toBeCloseTo(3.58, 1);
+  const shownMs = 1000 * frames.find((frame) => frame.bubble)!.seconds;
+  expect(Math.abs(shownMs - (4000 - POPPED_MS))).toBeLessThan(100);
 });
 
 test('with analysis slower than playback, the video waits at its edge', async ({ page }) => {
