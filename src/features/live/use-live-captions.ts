@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
+import { usePainter } from '@/features/overlay/use-painter';
 import { useVoice } from '@/features/overlay/use-voice';
 import type { Pet } from '@/features/pets/store';
 import { useLocale, useSettings } from '@/features/settings/store';
@@ -14,7 +15,7 @@ import type { Sample, Size } from '@/pipeline/types';
 import { MAX_RECORDING_MS } from './use-recording';
 
 export interface LiveCaptions {
-  /** Null until the pet's lines have loaded. */
+  /** Null until the pet's lines and the bubble painter have loaded. */
   director: CaptionDirector | null;
   status: CaptionStatus;
   /** A store, so that 15 samples a second render only what shows them. */
@@ -24,12 +25,14 @@ export interface LiveCaptions {
 
 export function useLiveCaptions(pet: Pet): LiveCaptions {
   const voice = useVoice(pet, useLocale());
+  const { paint, hasFailed } = usePainter();
   const frequency = useSettings((settings) => settings.frequency);
   const [director, setDirector] = useState<CaptionDirector | null>(null);
   const [status, setStatus] = useState<CaptionStatus>(null);
   const [latestSample] = useState(() => createStore<Sample | null>(() => null));
 
-  if (voice && !director) {
+  // A line dealt before it can be painted would run out unseen. The overlay reports a failure.
+  if (voice && (paint || hasFailed) && !director) {
     setDirector(createCaptionDirector({ voice, frequency, keepMs: 1.5 * MAX_RECORDING_MS }));
   }
   useEffect(() => {
