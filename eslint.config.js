@@ -22,6 +22,8 @@ module.exports = defineConfig([
   globalIgnores([
     '{.expo,android,data,dist,generated,ios,out,test-results,training}/',
     'public/generated/',
+    // Expo's rules take any *.web.* file for a script.
+    'tsconfig.web.json',
   ]),
   expo,
   {

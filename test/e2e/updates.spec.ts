@@ -13,6 +13,7 @@ import { seedApp } from './support/app-state';
 
 test.use({
   serviceWorkers: 'allow',
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
   dist: async ({}, provide, { outputDir }) => {
     const copy = path.join(outputDir, 'dist');
     await cp(appDist, copy, { recursive: true, filter: (file) => !file.endsWith('.gz') });

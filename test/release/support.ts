@@ -4,8 +4,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 // Babel and Expo build differently when they think that they are under test.
-const { NODE_ENV, JEST_WORKER_ID, ...ownEnv } = process.env;
-export const env = { ...ownEnv, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+const NOT_UNDER_TEST = { NODE_ENV: undefined, JEST_WORKER_ID: undefined };
+export const env = { ...process.env, ...NOT_UNDER_TEST, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 /** Runs a program to its end and returns what it printed. */
 export function run(program: string, args: string[], options = {}): string {
