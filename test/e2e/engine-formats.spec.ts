@@ -197,3 +197,14 @@ for (const file of ['iphone-dolby-vision-gps.mov', 'iphone-dolby-vision-trimmed.
     expect(telling.test(await readFile(clip, 'latin1'))).toBe(false);
   });
 }
+
+test('a mono microphone is encoded at a rate that cannot hang the encoder', async ({ page }) => {
+  const [source, clip] = [scratch('mono.mov'), scratch('clip.mp4')];
+  await ffmpeg`-f lavfi -i color=gray:64x64:d=1 -f lavfi -i anoisesrc=d=1:r=48000:c=pink:seed=1
+    -c:a pcm_s16le ${source}`;
+  await (await openEngine(page)).export(source, NO_OVERLAY, clip);
+
+  const { audio } = await inspect(clip);
+  expect(Number(audio?.bit_rate) / Number(audio?.channels)).toBeLessThan(80_000);
+  expect((await compareSound(source, clip)).likeness).toBeGreaterThan(0.9);
+});

@@ -1,7 +1,17 @@
 import { registerAacEncoder } from '@mediabunny/aac-encoder';
-import { canEncodeAudio, Conversion, type InputAudioTrack, type Output } from 'mediabunny';
+import { canEncodeAudio, Conversion, Quality, type InputAudioTrack, type Output } from 'mediabunny';
 import { VideoError } from '../video-error';
 import { codecNameOf, type Video } from './open-video';
+
+/**
+ * Given far more bits than samples, as by mediabunny's default of 192 kbit/s for a mono microphone,
+ * the bundled encoder can hang where silence ends.
+ */
+const ENCODED = {
+  numberOfChannels: 2,
+  sampleRate: 48_000,
+  quality: new Quality({ bitrate: 128_000 }),
+};
 
 /**
  * AAC comes first because it is copied, which needs no audio codec, and iOS has none before 26.
@@ -25,6 +35,8 @@ export async function addSound({ input, endS }: Video, output: Output): Promise<
   if (!chosen) return null;
 
   if (!(await canEncodeAudio('aac'))) registerAacEncoder();
+  // Any option but the codec would make mediabunny encode what it could copy.
+  const options = (await chosen.getCodec()) === 'aac' ? {} : ENCODED;
   const conversion = await Conversion.init({
     input,
     output,
@@ -32,8 +44,7 @@ export async function addSound({ input, endS }: Video, output: Output): Promise<
     composable: true,
     trim: { start: 0, end: endS },
     video: { discard: true },
-    // Any other option, such as a bitrate, would make mediabunny encode what it could copy.
-    audio: (track) => (track === chosen ? { codec: 'aac' } : { discard: true }),
+    audio: (track) => (track === chosen ? { codec: 'aac', ...options } : { discard: true }),
     showWarnings: false,
   });
   if (conversion.utilizedTracks.length === 0) {
