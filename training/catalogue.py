@@ -9,10 +9,13 @@ from typing import Any
 
 from PIL import Image
 
-from names import DATA, KEYPOINTS
+from names import DATA, KEYPOINTS, LABELS
 
 # To leave a set out of training, name it here as its rows' ids begin ("oxford_pets"), or "clips".
 EXCLUDED_SETS: tuple[str, ...] = ()
+
+# Model-labelled from contact sheets: a photo's key, the pet's corners and its postures.
+OWN_POSTURES = LABELS / "postures.tsv"
 
 PHOTO_VALIDATION_SHARE = 0.1
 CLIP_VALIDATION_SHARE = 0.3
@@ -90,6 +93,11 @@ def photos(unpacked: Path) -> list[Picture]:
         path = DATA / "photos" / row["file"] if "file" in row else unpacked / f"{row['blob']}.jpg"
         new = Picture(key, str(path), in_validation(key, PHOTO_VALIDATION_SHARE))
         pictures.setdefault(key, new).marks += _marks(row, path)
+    for line in OWN_POSTURES.read_text().splitlines():
+        key, corners, postures = line.split("\t")
+        if key in pictures:
+            species, box = pictures[key].marks[0].species, list(map(float, corners.split()))
+            pictures[key].marks.append(Mark("own", species, box, postures=postures.split()))
     return list(pictures.values())
 
 

@@ -8,7 +8,7 @@ import numpy as np
 from scipy.interpolate import make_interp_spline
 
 from catalogue import CLIP_VALIDATION_SHARE, Row, in_validation, training_clips
-from names import WORK
+from names import WORK, Array
 from puppet import TIMES
 
 HEIGHTS = {"lying": 0, "sitting": 1, "standing": 2, "walking": 2}
@@ -20,7 +20,7 @@ SPEEDS = (0.7, 1, 1.4)
 class Window(NamedTuple):
     """`answers` are the right postures, the best first."""
 
-    rows: np.ndarray
+    rows: Array
     answers: list[str]
     source: str
     validation: bool = False
@@ -52,7 +52,7 @@ def answers_at(segments: list[Row], end: float) -> list[str]:
     return [name for s in held for name in (s["posture"], *s.get("also", [])) if name != "absent"]
 
 
-def _windows(track: np.ndarray, speed: float) -> Iterator[tuple[float, np.ndarray]]:
+def _windows(track: Array, speed: float) -> Iterator[tuple[float, Array]]:
     seconds, pets = track[:, 0] / 1000, track[:, 1]
     breaks = np.flatnonzero((np.diff(seconds) > 0.5) | (np.diff(pets) != 0)) + 1
     for times, rows in zip(np.split(seconds, breaks), np.split(track[:, 2:], breaks), strict=True):

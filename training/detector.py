@@ -5,9 +5,9 @@ import torch.nn.functional as F
 from torch import Tensor, nn
 
 from bank import Bank
-from device import DEVICE, compiled, floats, half_precision
+from device import DEVICE, ON_GPU, compiled, floats, half_precision
 from find_boxes import read_found
-from fit import Run, fit
+from fit import fit, mobile_run
 from networks import DETECTOR_SIDE, DETECTOR_STRIDE, Detector, cell_centres
 from pets import gather_pets
 from scenes import Scenes, pets_by_picture, plain_scenes, random_scenes
@@ -85,7 +85,7 @@ def train_detector(bank: Bank, minutes: float, batch: int) -> None:
     )
     weights = (cats + dogs) * (1 - PET_FREE_SHARE) / 2 + empty * PET_FREE_SHARE
     network = Detector(pretrained=True).to(DEVICE)
-    forward = compiled(network)
+    forward = compiled(network) if ON_GPU else network
 
     def loss() -> Tensor:
         scenes = random_scenes(
@@ -96,5 +96,5 @@ def train_detector(bank: Bank, minutes: float, batch: int) -> None:
         return _loss(grid, scenes)
 
     judged = (validation & (has_pet | pet_free)).nonzero()[:, 0]
-    run = Run("detector", minutes, lambda name: 1e-3 if name.startswith("backbone") else 3e-3)
+    run = mobile_run("detector", minutes, batch)
     fit(run, network, loss, lambda: _figures(network, bank, table, judged))

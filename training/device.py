@@ -13,7 +13,7 @@ torch.backends.cudnn.benchmark = True
 
 
 def compiled(function: Callable[..., Any]) -> Callable[..., Any]:
-    return torch.compile(function, dynamic=False, disable=not ON_GPU)
+    return torch.compile(function, dynamic=False)
 
 
 def half_precision() -> torch.autocast:

@@ -6,7 +6,7 @@ import torch
 from bank import Bank
 from device import DEVICE, half_precision
 from footage import normalise
-from names import LABELS
+from names import LABELS, Array
 
 FOUND = LABELS / "boxes.npz"
 SIDE = 480
@@ -15,7 +15,7 @@ MOST_PER_PICTURE = 4
 KINDS = ([17], [18], [16, 19, 20, 21, 22, 23, 24, 25, 88], [1])
 
 
-def read_found() -> dict[str, np.ndarray]:
+def read_found() -> dict[str, Array]:
     """By picture, rows of two corners, then the chances of cat, dog, other animal and person."""
     if not FOUND.exists():
         return {}

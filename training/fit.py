@@ -8,10 +8,10 @@ from dataclasses import dataclass
 import torch
 from torch import Tensor, nn
 
-from device import DEVICE
+from device import DEVICE, ON_GPU
 from names import WORK
 
-CHECKPOINT_SECONDS = 90
+CHECKPOINT_SECONDS = 90 if ON_GPU else 600
 WARM_UP = 0.04
 
 
@@ -21,6 +21,20 @@ class Run:
     minutes: float
     learning_rate: Callable[[str], float]
     weight_decay: float = 0.05
+    frozen: tuple[str, ...] = ()
+
+
+def mobile_run(name: str, minutes: float, batch: int) -> Run:
+    """For a network on a pretrained MobileNet."""
+    backbone_rate = 1.2e-3 * (batch / 512) ** 0.25
+    # The first stages take 40% of a CPU's time, and have the least to learn.
+    first_stages = ("conv_stem", "bn1", "blocks.0", "blocks.1")
+    return Run(
+        name,
+        minutes,
+        lambda part: backbone_rate * (1 if part.startswith("backbone") else 3),
+        frozen=() if ON_GPU else tuple(f"backbone.{stage}" for stage in first_stages),
+    )
 
 
 def load_weights(network: nn.Module, name: str) -> nn.Module:
@@ -51,6 +65,8 @@ def fit(
     total = run.minutes * 60
     while seconds < total:
         network.train()
+        for part in run.frozen:
+            network.get_submodule(part).requires_grad_(False).eval()
         losses, pause_at = [], min(seconds + CHECKPOINT_SECONDS, total)
         while seconds < pause_at:
             began, progress = time.monotonic(), seconds / total

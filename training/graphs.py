@@ -6,7 +6,7 @@ import numpy as np
 import tensorflow as tf
 from torch import nn
 
-from names import FRAME_SIDE, WINDOW_ROWS
+from names import FRAME_SIDE, WINDOW_ROWS, Array
 from networks import (
     CROP_SIDE,
     DETECTOR_SIDE,
@@ -15,7 +15,7 @@ from networks import (
     PIXEL_SPREAD,
     cell_centres,
 )
-from posture_net import ROW, SHARPNESS, describe
+from posture_net import ROW, calibrated, describe
 from translate import translate
 
 DETECTIONS = 6
@@ -24,7 +24,7 @@ CROP = tf.TensorSpec([3], tf.float32, "crop")
 WINDOW = tf.TensorSpec([1, WINDOW_ROWS, ROW], tf.float32, "window")
 
 
-def _taps(side: int) -> np.ndarray:
+def _taps(side: int) -> Array:
     """Two taps an output pixel, from -0.5 to 0.5: their mean aliases less than a bilinear pick."""
     return ((np.arange(side * 2) + 0.5) / (side * 2) - 0.5).astype(np.float32)
 
@@ -73,7 +73,7 @@ def detector_graph(network: nn.Module, frame: tf.Tensor) -> tf.Tensor:
 
 
 def posture_graph(network: nn.Module, window: tf.Tensor) -> tf.Tensor:
-    return tf.nn.softmax(translate(network, *describe(window, tf.experimental.numpy)) * SHARPNESS)
+    return tf.nn.softmax(calibrated(translate(network, *describe(window, tf.experimental.numpy))))
 
 
 def convert(graph: Callable[..., tf.Tensor], network: nn.Module, *inputs: tf.TensorSpec) -> bytes:

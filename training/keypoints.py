@@ -1,4 +1,4 @@
-"""Trains the keypoint model on every pet, with the teacher's labels filling the gaps."""
+"""Trains the keypoint model on every pet, with a teacher's labels, if any, filling the gaps."""
 
 import torch
 import torch.nn.functional as F
@@ -6,13 +6,13 @@ from torch import Tensor
 
 from bank import Bank
 from crops import legible, random_crops
-from device import DEVICE, compiled, half_precision
-from fit import Run, fit
-from networks import CROP_SIDE, KeypointNet, read_pose
+from device import DEVICE, ON_GPU, compiled, half_precision
+from fit import fit, mobile_run
+from networks import CROP_SIDE, TRAITS, KeypointNet, read_pose
 from pets import gather_pets
 from pose_loss import pose_figures, pose_loss
 from targets import Targets, decoys, labelled_targets
-from teacher import balanced, taught_targets
+from teacher import TAUGHT, balanced, taught_targets
 
 DECOY_SHARE = 0.17
 
@@ -20,11 +20,11 @@ DECOY_SHARE = 0.17
 def _pet_weights(bank: Bank, labelled: Targets, taught: Targets) -> Tensor:
     """Cats and dogs get half each; rare postures and the data's own labels count for more."""
     weights = torch.zeros_like(taught.dog)
-    has_posture = (labelled.body.sum(1) > 0) & ~labelled.from_clip
-    merit = (1 + has_posture + labelled.trust.mean(1)) * (1 + taught.tilted)
+    readable = labelled.body[:, :-1].sum(1)
+    merit = (0.4 + 1.6 * readable + 3 * labelled.trust.mean(1)) * (1 + taught.tilted.nan_to_num())
     merit = merit * (~taught.validation & legible(bank, taught))
     for rows in (taught.dog == 0, taught.dog == 1):
-        wanted = balanced(taught.body[rows], 0.45) * merit[rows]
+        wanted = balanced(taught.body[rows], 0.4).clamp(min=1) * merit[rows]
         weights[rows] = wanted / wanted.sum() / 2
     return weights
 
@@ -32,7 +32,8 @@ def _pet_weights(bank: Bank, labelled: Targets, taught: Targets) -> Tensor:
 def train_keypoints(bank: Bank, minutes: float, batch: int) -> None:
     pets = gather_pets(bank.pictures)
     labelled = labelled_targets(bank, pets)
-    taught, traits = taught_targets(pets, labelled)
+    untaught = labelled, torch.zeros(len(pets), TRAITS, device=DEVICE)
+    taught, traits = taught_targets(pets, labelled) if TAUGHT.exists() else untaught
     empty, lure = decoys(bank, pets)
     lure = lure * ~empty.validation
     targets, traits = taught + empty, F.pad(traits, (0, 0, 0, len(empty)))
@@ -40,7 +41,7 @@ def train_keypoints(bank: Bank, minutes: float, batch: int) -> None:
         [_pet_weights(bank, labelled, taught) * (1 - DECOY_SHARE), lure / lure.sum() * DECOY_SHARE]
     )
     network = KeypointNet(pretrained=True).to(DEVICE)
-    forward = compiled(network)
+    forward = compiled(network) if ON_GPU else network
 
     def loss() -> Tensor:
         rows = weights.multinomial(batch, True)
@@ -48,8 +49,8 @@ def train_keypoints(bank: Bank, minutes: float, batch: int) -> None:
         with half_precision():
             outputs = forward(crops)
         pose = read_pose(outputs)
-        unlike = (network.traits(pose.summary) - traits[rows]).square().mean(1) * wanted.present
-        return pose_loss(pose, wanted) + 3 * unlike.mean()
+        unlike = (network.traits(pose.summary) - traits[rows]).square().mean(1)
+        return pose_loss(pose, wanted) + 3 * (unlike * traits[rows].any(1)).mean()
 
-    run = Run("keypoints", minutes, lambda name: 1.2e-3 if name.startswith("backbone") else 3e-3)
+    run = mobile_run("keypoints", minutes, batch)
     fit(run, network, loss, lambda: pose_figures(network, bank, labelled, CROP_SIDE))

@@ -7,11 +7,12 @@ import numpy as np
 import torch
 
 from bank import Bank
+from catalogue import Picture
 from clip_windows import Window
-from crops import random_crops
+from crops import plain_crops
 from device import DEVICE
 from fit import load_weights
-from names import WINDOW_ROWS
+from names import WINDOW_ROWS, Array
 from networks import CROP_SIDE, KeypointNet
 from pets import gather_pets
 from posture_net import CORNERS_AT, VISIBLE_AT
@@ -25,7 +26,7 @@ HELD = [*RESTING, "standing", "walking", "walking", "crouching", "stretching", "
 STEADY_ERROR = 0.035
 
 
-def _size(rows: np.ndarray) -> float:
+def _size(rows: Array) -> float:
     left, top, right, bottom = rows[:, CORNERS_AT:VISIBLE_AT].mean(0)
     return float(max(right - left, bottom - top))
 
@@ -35,7 +36,7 @@ class Lender:
 
     def __init__(self, random: np.random.Generator, windows: list[Window]) -> None:
         self.random = random
-        groups: dict[str, dict[str, list[np.ndarray]]] = {}
+        groups: dict[str, dict[str, list[Array]]] = {}
         for window in windows:
             if not window.validation:
                 groups.setdefault(window.answers[0], {}).setdefault(window.source, []).append(
@@ -43,26 +44,30 @@ class Lender:
                 )
         self._sources = {posture: list(sources.values()) for posture, sources in groups.items()}
 
-    def window(self, posture: str) -> np.ndarray:
+    def window(self, posture: str) -> Array:
         source = self._sources[posture][self.random.integers(len(self._sources[posture]))]
         return source[self.random.integers(len(source))]
 
-    def jitter(self, size: float) -> np.ndarray:
+    def jitter(self, size: float) -> Array:
         rows = self.window(self.random.choice(RESTING))
-        wobble: np.ndarray = (rows - rows.mean(0)) * self.random.uniform(0.3, 1)
+        wobble: Array = (rows - rows.mean(0)) * self.random.uniform(0.3, 1)
         wobble[:, :VISIBLE_AT] *= size / _size(rows)
         return wobble
 
 
+def _labelled_by_the_data(picture: Picture) -> bool:
+    return any(mark.postures and mark.source not in ("clips", "own") for mark in picture.marks)
+
+
 @torch.no_grad()
 def photo_windows(clips: Lender) -> list[Window]:
-    bank = Bank(lambda picture: picture.seconds is None and any(m.postures for m in picture.marks))
+    bank = Bank(_labelled_by_the_data)
     pets = [pet for pet in gather_pets(bank.pictures) if pet.postures]
     targets = labelled_targets(bank, pets)
     network = load_weights(KeypointNet(), "keypoints").to(DEVICE).eval()
     outputs = []
     for chunk in torch.arange(len(pets), device=DEVICE).tensor_split(len(pets) // 64):
-        _, places, logits, _ = network(random_crops(bank, targets[chunk], CROP_SIDE, 0.6)[0])
+        _, places, logits, _ = network(plain_crops(bank, targets[chunk], CROP_SIDE)[0])
         outputs.append(torch.cat([places.flatten(1), logits], 1).cpu().numpy())
     windows = []
     for pet, row in zip(pets, np.concatenate(outputs), strict=True):

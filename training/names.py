@@ -1,6 +1,11 @@
 """Names and places that every step shares. The orders match src/pipeline/types.ts."""
 
 from pathlib import Path
+from typing import Any, TypeAlias
+
+from numpy.typing import NDArray
+
+Array: TypeAlias = NDArray[Any]
 
 TRAINING = Path(__file__).resolve().parent
 WORK = TRAINING / "work"

@@ -11,13 +11,16 @@ from clip_windows import Window, clip_windows
 from device import DEVICE, chance, floats, normal, uniform
 from fit import Run, fit
 from made_windows import Lender, photo_windows, puppet_window
-from names import MIRRORED_KEYPOINTS, POSTURES, WINDOW_ROWS
+from names import BODY_POSTURES, MIRRORED_KEYPOINTS, POSTURES, WINDOW_ROWS
 from networks import POINTS
 from posture_net import BODY_AT, CORNERS_AT, ROW, VISIBLE_AT, PostureNet, describe
 
-PUPPET_WINDOWS = 40_000
+PUPPET_WINDOWS = 20_000
 BATCH = 256
-SHARES = {"clips": 0.5, "photos": 0.25, "puppet": 0.25}
+EVIDENCE_NOISE = 1.2
+GAIT_DOUBT = 0.25
+ON_FEET = [BODY_AT - VISIBLE_AT + BODY_POSTURES.index(name) for name in ("standing", "walking")]
+SHARES = {"clips": 0.45, "photos": 0.35, "puppet": 0.2}
 
 
 def refilm(rows: Tensor) -> Tensor:
@@ -33,7 +36,10 @@ def refilm(rows: Tensor) -> Tensor:
         return torch.view_as_complex(normal(spread, count, *shape, 2))
 
     handheld = chance(0.5, count, 1, 1) * uniform(0, 1, count, 1, 1)
-    turn = 1j * normal(0.1, count, 1, 1) + wander(0.12, 1, 1) * ramp * handheld
+    turn = (
+        1j * normal(0.12, count, 1, 1) * chance(0.5, count, 1, 1)
+        + wander(0.12, 1, 1) * ramp * handheld
+    )
     pan = (wander(0.5, 1, 1) * ramp + wander(0.04, WINDOW_ROWS, 1).cumsum(1)) * handheld
     points = (points + wander(0.015, 1, POINTS) * size) * turn.exp() + pan * size
 
@@ -44,7 +50,10 @@ def refilm(rows: Tensor) -> Tensor:
     )
     # The keypoint model is surer of the pets that it trained on than it will be of new ones.
     logits[..., : BODY_AT - VISIBLE_AT - 1] += normal(1, count, 1, BODY_AT - VISIBLE_AT - 1)
-    logits += normal(0.6, count, 1, ROW - VISIBLE_AT)
+    logits += normal(EVIDENCE_NOISE, count, 1, ROW - VISIBLE_AT)
+    # So that walking is learned from the legs, a frame's word on it is often turned around.
+    turned = chance(GAIT_DOUBT, count, 1, 1)
+    logits[..., ON_FEET] = torch.where(turned, logits[..., ON_FEET[::-1]], logits[..., ON_FEET])
     return torch.cat([torch.view_as_real(points).flatten(2), corners, logits], 2)
 
 
@@ -55,7 +64,7 @@ def _weights(windows: list[Window]) -> Tensor:
         [per_source[w.source, w.answers[0]] ** -0.5 * (not w.validation) for w in windows]
     )
     best = torch.tensor([POSTURES.index(window.answers[0]) for window in windows], device=DEVICE)
-    weights = weights / best.bincount(weights).clamp(min=1e-6)[best] ** 0.35
+    weights = weights / best.bincount(weights).clamp(min=1e-6)[best] ** 0.25
     weights = torch.where(best == POSTURES.index("unknown"), weights * 0.25, weights)
     return weights / weights.sum()
 
@@ -97,7 +106,7 @@ def train_posture(kinds: dict[str, list[Window]], minutes: float) -> PostureNet:
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("--minutes", type=float, default=1)
+    parser.add_argument("--minutes", type=float, default=0.5)
     minutes = parser.parse_args().minutes
     train_posture(gather_windows(), minutes)
 

@@ -2,10 +2,11 @@
 
 from typing import Any
 
+import numpy as np
 import torch
 from torch import Tensor, nn
 
-from names import BODY_POSTURES, POSTURES, WINDOW_ROWS
+from names import BODY_POSTURES, HEAD_POINTS, POSTURES, WINDOW_ROWS
 from networks import POINTS, POSE_LOGITS
 
 # Where each part of a row starts: places in pixels, then logits.
@@ -16,11 +17,13 @@ BODY_AT = DOG_AT + 2
 ROW = VISIBLE_AT + sum(POSE_LOGITS)
 EVIDENCE = len(BODY_POSTURES) + 2
 # Training adds noise that real windows lack, so the exported logits are scaled up by this.
-SHARPNESS = 2.0
+SHARPNESS = 3.0
+# Added to the logits, as chosen on validation.
+LEANINGS = {"getting_up": 1.0, "head_tilt": 0.5, "unknown": -0.7}
 
 
 def describe(window: Any, ops: Any) -> tuple[Any, Any, Any]:
-    """A window's evidence, shape and motion, free of the pet's place and size.
+    """A window's evidence, face and motion, free of the pet's place and size.
 
     `ops` is torch in training and TensorFlow's NumPy interface in the exported file.
     """
@@ -37,9 +40,6 @@ def describe(window: Any, ops: Any) -> tuple[Any, Any, Any]:
     hints = ops.mean(ops.tanh(window[:, :, DOG_AT:BODY_AT] / 5), axis=1)
     evidence = ops.concatenate([body + 3, hints[:, :1], hints[:, 1:] * 5 + 2], 1)
 
-    def flat(values: Any, width: int) -> Any:
-        return ops.reshape(values, (-1, width))
-
     def change(values: Any) -> Any:
         return ops.mean(values[:, -2:], axis=1) - ops.mean(values[:, :2], axis=1)
 
@@ -50,7 +50,7 @@ def describe(window: Any, ops: Any) -> tuple[Any, Any, Any]:
 
     spread = ops.log(ops.mean(shape * shape, axis=2) + 1e-4)
     motion = [
-        flat(ops.tanh(change(shape) * 5), POINTS * 2) * 2,
+        ops.reshape(ops.tanh(change(shape) * 5), (-1, POINTS * 2)) * 2,
         # Jitter is as large over one step as over four, and a stride is not.
         pace(shape, 1) * seen,
         pace(shape, 4) * seen,
@@ -61,16 +61,17 @@ def describe(window: Any, ops: Any) -> tuple[Any, Any, Any]:
     still = ops.mean(shape, axis=1)
     across = still[:, 1] + still[:, 3] - still[:, 2] - still[:, 4]
     level = ops.abs(across) / ops.sqrt(ops.sum(across * across, axis=1, keepdims=True) + 1e-3)
-    pose = ops.concatenate([flat(still, POINTS * 2) * 2, seen, level * 2], 1)
-    return evidence, pose, ops.concatenate(motion, 1)
+    # Given the whole skeleton's shape, the model learned to recognise the training clips.
+    face = ops.concatenate([seen[:, :HEAD_POINTS], level * 4 - 2], 1)
+    return evidence, face, ops.concatenate(motion, 1)
 
 
 class PostureNet(nn.Module):
-    """Starts from each frame's own evidence, and learns how shape and motion should move it."""
+    """Starts from each frame's own evidence, and learns how face and motion should move it."""
 
     def __init__(self) -> None:
         super().__init__()
-        _, pose, motion = (
+        _, face, motion = (
             part.shape[1] for part in describe(torch.zeros(1, WINDOW_ROWS, ROW), torch)
         )
         self.direct = nn.Linear(EVIDENCE, len(POSTURES))
@@ -80,12 +81,16 @@ class PostureNet(nn.Module):
                 if name:
                     self.direct.weight[POSTURES.index(name), column] = 1
         self.evidence = nn.Linear(EVIDENCE, 96)
-        self.pose = nn.Sequential(nn.Dropout(0.3), nn.Linear(pose, 96))
+        self.face = nn.Linear(face, 96)
         self.motion = nn.Sequential(nn.Dropout(0.1), nn.Linear(motion, 96))
         self.correct = nn.Sequential(
             nn.ReLU(), nn.Dropout(0.2), nn.Linear(96, 64), nn.ReLU(), nn.Linear(64, len(POSTURES))
         )
 
-    def forward(self, evidence: Tensor, pose: Tensor, motion: Tensor) -> Tensor:
-        mixed = self.evidence(evidence) + self.pose(pose) + self.motion(motion)
+    def forward(self, evidence: Tensor, face: Tensor, motion: Tensor) -> Tensor:
+        mixed = self.evidence(evidence) + self.face(face) + self.motion(motion)
         return self.direct(evidence) + self.correct(mixed)
+
+
+def calibrated(logits: Any) -> Any:
+    return (logits + np.array([LEANINGS.get(name, 0) for name in POSTURES], "f4")) * SHARPNESS

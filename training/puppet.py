@@ -6,7 +6,7 @@ It faces +x, with +y up and +z on its left. Its trunk is about 1 long.
 import numpy as np
 from scipy.spatial.transform import Rotation
 
-from names import WINDOW_ROWS, WINDOW_STEP_SECONDS
+from names import WINDOW_ROWS, WINDOW_STEP_SECONDS, Array
 
 TIMES = (np.arange(WINDOW_ROWS) - WINDOW_ROWS + 1) * WINDOW_STEP_SECONDS
 
@@ -46,23 +46,23 @@ _FACE = np.array([(1.3, -.3, 0), (.6, .2, .4), (.6, .2, -.4),
 _GAITS = np.array([(0, 0.5, 0.75, 0.25), (0, 0.5, 0.5, 0), (0, 0.1, 0.5, 0.6)])
 
 
-def _side_view(random: np.random.Generator, posture: str) -> np.ndarray:
-    joints: np.ndarray = random.choice(_SIDE_VIEWS[posture]) + random.normal(0, 0.04, (9, 2))
+def _side_view(random: np.random.Generator, posture: str) -> Array:
+    joints: Array = random.choice(_SIDE_VIEWS[posture]) + random.normal(0, 0.04, (9, 2))
     joints[0] += random.normal((0, -0.08), (0.06, 0.14))
     return joints
 
 
-def _ease(progress: np.ndarray) -> np.ndarray:
+def _ease(progress: Array) -> Array:
     return (1 - np.cos(np.pi * progress.clip(0, 1))) / 2
 
 
-def _sway(random: np.random.Generator, spread: float, columns: int) -> np.ndarray:
+def _sway(random: np.random.Generator, spread: float, columns: int) -> Array:
     """A slow wander, often next to none: how a resting pet looks about."""
     phase = random.uniform(0, 7, columns) + TIMES[:, None] * random.uniform(1, 7, columns)
     return np.sin(phase) * spread * random.random() ** 2
 
 
-def _legs(random: np.random.Generator, side: np.ndarray, walking: bool) -> np.ndarray:
+def _legs(random: np.random.Generator, side: Array, walking: bool) -> Array:
     legs = side[:, [[2, 3, 4], [2, 3, 4], [6, 7, 8], [6, 7, 8]]]
     legs[..., 2] += np.array([1, -1, 1, -1])[:, None] * random.uniform(0.08, 0.18)
     swing = np.array([0.35, 0.75, 1])
@@ -80,7 +80,7 @@ def _legs(random: np.random.Generator, side: np.ndarray, walking: bool) -> np.nd
     return legs.reshape(WINDOW_ROWS, -1, 3)
 
 
-def _face(random: np.random.Generator, centre: np.ndarray, tilted: bool) -> np.ndarray:
+def _face(random: np.random.Generator, centre: Array, tilted: bool) -> Array:
     shape = _FACE * random.uniform(0.11, 0.2)
     shape[0, 0] *= random.uniform(0.6, 1.4)
     roll = random.uniform(0.38, 0.85) * random.choice((-1, 1)) if tilted else random.normal(0, 0.08)
@@ -89,7 +89,7 @@ def _face(random: np.random.Generator, centre: np.ndarray, tilted: bool) -> np.n
     return shape @ turns.transpose(0, 2, 1) + (centre + _sway(random, 0.25, 3))[:, None]
 
 
-def _film(random: np.random.Generator, points: np.ndarray, from_front: bool) -> np.ndarray:
+def _film(random: np.random.Generator, points: Array, from_front: bool) -> Array:
     around = -np.pi / 2 + (random.normal(0, 0.4) if from_front else random.normal(0, 1.4))
     seen = (
         points
@@ -99,8 +99,8 @@ def _film(random: np.random.Generator, points: np.ndarray, from_front: bool) -> 
 
 
 def perform(
-    random: np.random.Generator, start: str, end: str, progress: np.ndarray, tilted: bool = False
-) -> np.ndarray:
+    random: np.random.Generator, start: str, end: str, progress: Array, tilted: bool = False
+) -> Array:
     """A window of keypoints, with y down, as the pet gets `progress` of the way to `end`."""
     first = _side_view(random, start)
     last = first if start == end else _side_view(random, end)

@@ -58,10 +58,14 @@ def labelled_targets(bank: Bank, pets: list[Pet]) -> Targets:
             at = row, KEYPOINTS.index(name)
             x, y, visible[at] = pet.points.get(name, (0, 0, 0))
             points[at], trust[at] = (x, y), (name in pet.points) * (0.3 + 0.7 * visible[at])
+        # In a clip, `unknown` is mostly a pet between two postures, not one that cannot be read.
+        if pet.source == "clips" and "unknown" in pet.postures:
+            continue
         if answers := [BODY_POSTURES.index(p) for p in pet.postures if p in BODY_POSTURES]:
             body[row, answers] = ALSO_SHARE / max(len(answers) - 1, 1)
             body[row, answers[0]] = 1 - ALSO_SHARE * (len(answers) > 1)
-        if pet.postures:
+        # Our own labels mostly went unchecked for a tilt, so only a tilt that they name counts.
+        if "head_tilt" in pet.postures or (pet.postures and pet.source != "own"):
             tilted[row] = (
                 1 if pet.postures[0] == "head_tilt" else 0.5 * ("head_tilt" in pet.postures)
             )
@@ -71,7 +75,11 @@ def labelled_targets(bank: Bank, pets: list[Pet]) -> Targets:
         floats([pet.box for pet in pets]),
         floats([pet.species != "none" for pet in pets]),
         floats([pet.species == "dog" for pet in pets]),
-        *map(floats, (points, trust, visible, body, tilted)),
+        floats(points),
+        floats(trust),
+        floats(visible),
+        floats(body),
+        floats(tilted),
         floats([picture.validation for picture in pictures]).bool(),
         floats([picture.seconds is not None for picture in pictures]).bool(),
     )

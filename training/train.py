@@ -5,7 +5,7 @@ import random
 
 from bank import Bank
 from detector import train_detector
-from find_boxes import find_boxes
+from find_boxes import find_boxes, read_found
 from keypoints import train_keypoints
 from teacher import label_pets, train_teacher
 
@@ -20,7 +20,9 @@ def main() -> None:
     parser.add_argument("--batch", type=int, default=64)
     options = parser.parse_args()
     random.seed(0)
-    bank = Bank()
+    # A picture joins training once it has been searched for boxes.
+    searched = read_found()
+    bank = Bank(lambda picture: "boxes" in options.steps or picture.key in searched)
     for step in options.steps:
         print(f"{step}: {len(bank.pictures)} pictures", flush=True)
         if step in LABELLING:

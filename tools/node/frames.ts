@@ -15,7 +15,7 @@ export interface DecodeOptions {
 
 /** ffmpeg would also follow a playlist to other files, and draw a text file as a video. */
 const MEDIA_FORMATS =
-  'mov,matroska,avi,mpeg,mpegts,flv,ogg,asf,yuv4mpegpipe,gif,apng,image2,jpeg_pipe,png_pipe,webp_pipe,bmp_pipe,tiff_pipe';
+  'mov,matroska,avi,mpeg,mpegts,flv,ogg,asf,yuv4mpegpipe,gif,apng,image2,image2pipe,jpeg_pipe,png_pipe,webp_pipe,bmp_pipe,tiff_pipe';
 const SCALE_TO_FIT = `scale='max(1,round(${FRAME_SIDE}*min(1,dar)))':'max(1,round(${FRAME_SIDE}/max(1,dar)))':flags=bilinear`;
 
 function letterbox(pixels: Uint8Array, picture: Size): Uint8Array {
@@ -55,10 +55,12 @@ export async function* decodeFrames(
   file: string,
   { filter = 'null', perSecond = SAMPLES_PER_SECOND }: DecodeOptions = {},
 ): AsyncIterable<ModelFrame> {
+  // ffmpeg takes the "%20d" in "my%20dog.jpg" for a numbered series of pictures.
+  const literal = /%.*\.(jpe?g|png|webp|bmp|tiff?)$/i.test(file) ? ['-f', 'image2pipe'] : [];
   // prettier-ignore
   const ffmpeg = spawn('ffmpeg', [
     '-v', 'error', '-nostdin', '-threads', '1', '-filter_threads', '1',
-    '-format_whitelist', MEDIA_FORMATS, '-i', `file:${file}`, '-map', '0:V:0',
+    '-format_whitelist', MEDIA_FORMATS, ...literal, '-i', `file:${file}`, '-map', '0:V:0',
     '-vf', `fps=${perSecond}:start_time=0:round=up,${SCALE_TO_FIT},${filter}`,
     '-pix_fmt', 'rgb24', '-c:v', 'ppm', '-threads', '1', '-f', 'image2pipe', '-',
   ]);

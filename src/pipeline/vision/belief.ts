@@ -3,11 +3,11 @@ import type { Detection } from './detect';
 import type { Observation } from './observe';
 
 // The two models' logits are pooled with weights fitted on validation photos.
-const PRESENCE_WEIGHT = 0.7;
-const DETECTOR_WEIGHT = 2;
-const DOUBT = 0;
+const PRESENCE_WEIGHT = 0.6;
+const DETECTOR_WEIGHT = 0.4;
+const DOUBT = 1.1;
 /** A pet that was just here probably still is, however it turns or blurs. */
-const TRACKED_CREDIT = 3;
+const TRACKED_CREDIT = 2.7;
 /** What a detector that sees nothing here counts as. */
 const UNSEEN_LOGIT = -1.5;
 /** One frame, however sure, can say no more than this. */
@@ -40,7 +40,7 @@ export class Belief {
     this.detectorLogit = detection.petLogit;
     const credit = earlier ? TRACKED_CREDIT / 2 : 0;
     this.petLogit = bounded(pooled(observation, detection.petLogit) + credit);
-    this.dogVotes = bounded(observation.dogLogit) + bounded(detection.dogLogit) * 0.7;
+    this.dogVotes = bounded(observation.dogLogit) + bounded(detection.dogLogit) * 0.4;
     this.dogVotes += earlier?.dogVotes ?? 0;
   }
 
@@ -67,6 +67,6 @@ export class Belief {
 
   addDetection(detection: Detection | undefined): void {
     this.detectorLogit = detection?.petLogit ?? UNSEEN_LOGIT;
-    this.dogVotes += bounded(detection?.dogLogit ?? 0) * 4;
+    this.dogVotes += bounded(detection?.dogLogit ?? 0) * 3;
   }
 }

@@ -1,4 +1,4 @@
-import { loadAndCompile, Tensor } from '@litertjs/core';
+import { loadAndCompile, Tensor, type TypedArray } from '@litertjs/core';
 
 import type { ModelName, Models, RunModel } from '@/pipeline/vision/models';
 
@@ -7,7 +7,7 @@ export async function compileModel(bytes: Uint8Array): Promise<RunModel> {
   const model = await loadAndCompile(bytes, { accelerator: 'wasm', cpuOptions: { numThreads: 1 } });
   const shapes = model.getInputDetails().map((input) => Array.from(input.shape));
   return async (inputs) => {
-    const tensors = inputs.map((data, index) => new Tensor(data, shapes[index]));
+    const tensors = inputs.map((data, index) => new Tensor(data as TypedArray, shapes[index]));
     try {
       const outputs = await model.run(tensors);
       tensors.push(...outputs);
