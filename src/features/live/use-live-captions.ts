@@ -10,6 +10,7 @@ import {
   type CaptionStatus,
   createCaptionDirector,
 } from '@/pipeline/captions/director';
+import { BUBBLE_MS } from '@/pipeline/captions/timeline';
 import type { Sample, Size } from '@/pipeline/types';
 
 import { MAX_RECORDING_MS } from './use-recording';
@@ -42,7 +43,13 @@ export function useLiveCaptions(pet: Pet): LiveCaptions {
 
   function feed(sample: Sample, picture: Size): void {
     if (!director) return;
-    director.feed(sample, picture);
+    if (director.feed(sample, picture)) {
+      // A bubble's time starts once it is painted, which is when the user can first see it.
+      const shown = director.timeline.captions.at(-1)!;
+      paint?.(shown.text, shown.personality);
+      shown.t = performance.now();
+      shown.endT = shown.t + BUBBLE_MS;
+    }
     setStatus(director.status());
     latestSample.setState(sample, true);
   }
