@@ -23,6 +23,8 @@ interface ScreenProps {
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
   dark?: boolean;
+  /** Removes the content column's maximum width. */
+  wide?: boolean;
   children?: ReactNode;
 }
 
@@ -31,26 +33,36 @@ export function Screen({ dark, ...props }: ScreenProps): ReactNode {
   return dark ? <OnStage>{page}</OnStage> : page;
 }
 
-function Page({ footer, scroll = true, scrollRef, children, ...header }: ScreenProps): ReactNode {
+function Page({
+  footer,
+  scroll = true,
+  scrollRef,
+  wide,
+  children,
+  ...header
+}: ScreenProps): ReactNode {
+  const column = [layout.column, wide && styles.wide];
   return (
     <SafeAreaView role="main" style={[layout.fill, { backgroundColor: useColors().ground }]}>
       <PageTitle title={header.title} />
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        <Header {...header} />
+        <View style={column}>
+          <Header {...header} />
+        </View>
         {scroll ? (
           <ScrollView
             ref={scrollRef}
             // Lets a keyboard scroll a page that has only text.
             tabIndex={Platform.select({ web: 0 } as const)}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[layout.column, styles.scrolled]}
+            contentContainerStyle={[column, styles.scrolled]}
           >
             {children}
           </ScrollView>
         ) : (
-          <View style={[layout.column, layout.fill]}>{children}</View>
+          <View style={[column, layout.fill]}>{children}</View>
         )}
-        {footer && <View style={[layout.column, styles.footer]}>{footer}</View>}
+        {footer && <View style={[column, styles.footer]}>{footer}</View>}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -59,7 +71,7 @@ function Page({ footer, scroll = true, scrollRef, children, ...header }: ScreenP
 function Header({ title, back = 'back', onBack = goBack, actions }: ScreenProps): ReactNode {
   const { t } = useLingui();
   return (
-    <View style={[layout.column, styles.header]}>
+    <View style={styles.header}>
       {back && (
         <IconButton
           icon={back}
@@ -77,6 +89,7 @@ function Header({ title, back = 'back', onBack = goBack, actions }: ScreenProps)
 }
 
 const styles = StyleSheet.create({
+  wide: { maxWidth: '100%' },
   header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingVertical: space.s },
   // Icons line up with the content's edges, and their larger targets reach into the margin.
   back: { marginLeft: -space.m },

@@ -48,8 +48,13 @@ export function ClipViewer({ clip, ...header }: ClipViewerProps): ReactNode {
   }
 
   return (
-    <PlayerScreen {...header} footer={<SendButtons file={file} name={fileNameOf(clip.fileUri)} />}>
-      <Picture uri={file.uri} playback={playback} strap={<Strap label={name} gel={gel} />} />
+    <PlayerScreen
+      {...header}
+      picture={
+        <Picture uri={file.uri} playback={playback} strap={<Strap label={name} gel={gel} />} />
+      }
+      footer={<SendButtons file={file} name={fileNameOf(clip.fileUri)} />}
+    >
       <Transport playback={playback}>
         <Text variant="caption" tone="muted">
           {dayAndTime}

@@ -93,10 +93,14 @@ export function CaptionEditor({ video, info, pet, voice }: CaptionEditorProps): 
       actions={
         <IconButton icon="album" label={t`Album`} onPress={() => guard(() => void chooseVideo())} />
       }
+      picture={
+        <>
+          <VideoNotices info={info} analysis={analysis} />
+          <CaptionedPicture uri={video.uri} size={info} {...{ playback, timeline, samples }} />
+        </>
+      }
       footer={mainAction()}
     >
-      <VideoNotices info={info} analysis={analysis} />
-      <CaptionedPicture uri={video.uri} size={info} {...{ playback, timeline, samples }} />
       <Transport playback={playback}>
         <CaptionSteps playback={playback} edits={edits} />
       </Transport>
