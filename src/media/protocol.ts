@@ -42,6 +42,8 @@ export interface JobCalls {
 export interface AppCalls extends JobCalls {
   /** The engine's first message. `missing` lists the web features that it needs and lacks. */
   ready: (missing: string[]) => void;
+  /** Resets the stall timeout while a browser downloads the models. */
+  keepAlive: () => void;
 }
 
 /** The phones' page can load nothing by itself, so the app hands it the models. */

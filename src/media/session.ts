@@ -28,6 +28,7 @@ export function startSession(startHost: StartHost, jobCalls: JobCalls): Session 
   const calls: AppCalls = {
     ...jobCalls,
     ...host.calls,
+    keepAlive() {},
     ready(missing) {
       if (missing.length === 0) onReady();
       else end(new VideoError('missing-capability', { detail: missing.join(', ') }));

@@ -16,18 +16,25 @@ export interface ReaderThread {
   stop: () => void;
 }
 
-/** `assets` is whatever the worker's own loader needs. */
-export function startReaderThread<Assets>(worker: Worker, assets: Promise<Assets>): ReaderThread {
+/** `assets` is whatever the worker's own loader needs. `onLoadEnd` runs on success, failure or stop. */
+export function startReaderThread<Assets>(
+  worker: Worker,
+  assets: Promise<Assets>,
+  onLoadEnd = (): void => {},
+): ReaderThread {
   const thread = connect<ReaderCalls<unknown>>(workerPort(worker), {});
   worker.addEventListener('error', (event) => {
     thread.$close(new VideoError('interrupted', { cause: event.message }));
   });
   const loaded = assets.then((all) => thread.load(all));
-  // A thread that was only warmed up has nobody to tell yet.
-  loaded.catch(() => {});
+  // A load error surfaces in `read`, since a preloaded thread has no caller yet.
+  loaded.then(onLoadEnd, onLoadEnd);
 
   return {
     read: ({ rgba, ...frame }) => loaded.then(() => thread.read(frame, rgba)),
-    stop: () => worker.terminate(),
+    stop() {
+      worker.terminate();
+      onLoadEnd();
+    },
   };
 }

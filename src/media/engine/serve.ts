@@ -22,7 +22,7 @@ const NEEDS = ['VideoDecoder', 'OffscreenCanvas', 'WebAssembly'];
 /** The whole engine, as both hosts run it. */
 export function serveEngine(
   port: Port,
-  startReader: (app: Remote<ModelCalls>) => ReaderThread,
+  startReader: (app: Remote<AppCalls & ModelCalls>) => ReaderThread,
 ): void {
   const inputs = new Map<number, Input>();
   let warmReader: ReaderThread | undefined;
