@@ -1,12 +1,11 @@
 import { expect, type Page } from '@playwright/test';
-
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import { getButton } from '../e2e/support/controls';
 
 type Upload = string | { name: string; mimeType: string; buffer: Buffer };
 
 export async function pick(page: Page, file: Upload, buttonName = 'Choose a video') {
   const chooser = page.waitForEvent('filechooser');
-  await button(page, buttonName).click();
+  await getButton(page, buttonName).click();
   await (await chooser).setFiles(file);
 }
 
@@ -28,13 +27,13 @@ export async function expectSaved(page: Page) {
 
 export async function exportVideo(page: Page, file: string) {
   await openVideo(page, file);
-  await button(page, 'Export captioned clip').click();
+  await getButton(page, 'Export captioned clip').click();
   await expectSaved(page);
 }
 
 export async function saveToAlbum(page: Page) {
   const download = page.waitForEvent('download');
-  await button(page, 'Save to album').click();
+  await getButton(page, 'Save to album').click();
   return (await download).path();
 }
 

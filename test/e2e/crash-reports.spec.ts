@@ -4,10 +4,10 @@ import { text } from 'node:stream/consumers';
 
 import type { Page } from '@playwright/test';
 
-import { button } from '../clips/browser';
 import { CRASH_COLLECTOR_PORT, expect, test } from './support';
 import { seedApp } from './support/app-state';
 import { expectAccessible } from './support/axe';
+import { getButton } from './support/controls';
 
 const SECRETS =
   'Biscuit file:///var/mobile/Biscuit%20naps.mov blob:http://localhost/9 8CXS04FZ6027HY79J1NKS4RA';
@@ -121,6 +121,6 @@ test('a screen that throws is reported with its place in the code, and offers a 
     expect.objectContaining({ filename: expect.stringMatching(/^premium-\w+\.js$/) }),
   );
 
-  await button(page, 'Back to my pets').click();
+  await getButton(page, 'Back to my pets').click();
   await expect(page.getByRole('button', { name: /^Biscuit/ })).toBeVisible();
 });

@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { bubble, button, leaveCamera, tapPet } from '../live/drive';
+import { bubble, leaveCamera, tapPet } from '../live/drive';
 import { observe, runningTracks } from '../live/observe';
 import { setPageHidden } from '../live/page-visibility';
 import { SITTING_DOG } from '../live/sitting-dog';
 import { expect, test } from './support';
 import { seedApp } from './support/app-state';
 import { expectAccessible } from './support/axe';
+import { getButton } from './support/controls';
 
 const heading = (page: Page, name: string) => page.getByRole('heading', { name });
 
@@ -18,11 +19,11 @@ test.beforeEach(async ({ page }) => {
 test('with no camera the album is still within reach', async ({ page }) => {
   await page.goto('/live');
   await expect(heading(page, 'No camera found')).toBeVisible();
-  await expect(button(page, 'Try again')).toBeVisible();
+  await expect(getButton(page, 'Try again')).toBeVisible();
   await expectAccessible(page);
 
   const picker = page.waitForEvent('filechooser');
-  await button(page, 'Caption an album video').click();
+  await getButton(page, 'Caption an album video').click();
   await picker;
   await expect(page).toHaveURL('/video');
 });
@@ -37,7 +38,7 @@ test.describe('with a camera', () => {
       await page.goto('/live');
       await expect(heading(page, 'Camera access is off')).toBeVisible();
       await expectAccessible(page);
-      await button(page, 'Open settings').click();
+      await getButton(page, 'Open settings').click();
       await expect(page.getByText('set Camera to Allow')).toBeVisible();
 
       await page.context().grantPermissions(['camera']);
@@ -56,12 +57,12 @@ test.describe('with a camera', () => {
     });
     await page.goto('/live');
     await expect(heading(page, 'The camera is busy')).toBeVisible();
-    await button(page, 'Try again').click();
+    await getButton(page, 'Try again').click();
     await expect(bubble(page)).toBeVisible();
 
     await page.evaluate(() => window.tracks[0].dispatchEvent(new Event('ended')));
     await expect(heading(page, 'The camera stopped')).toBeVisible();
-    await button(page, 'Try again').click();
+    await getButton(page, 'Try again').click();
     await expect(bubble(page)).toBeVisible();
   });
 
@@ -73,7 +74,7 @@ test.describe('with a camera', () => {
       await expect.poll(() => runningTracks(page)).toEqual([]);
 
       await context.unrouteAll();
-      await button(page, 'Try again').click();
+      await getButton(page, 'Try again').click();
       await expect(bubble(page)).toBeVisible();
     });
   }
@@ -88,7 +89,7 @@ test.describe('with a camera', () => {
     await expect(bubble(page)).toBeVisible();
     await expectAccessible(page);
 
-    await button(page, 'Flip camera').click({ clickCount: 7 });
+    await getButton(page, 'Flip camera').click({ clickCount: 7 });
     await expect(bubble(page)).toBeVisible();
     await expectRunning(['video']);
 
@@ -121,7 +122,7 @@ test.describe('with a camera', () => {
       await touchscreen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
       await expect(page.locator('video')).toHaveCSS('transform', 'matrix(3, 0, 0, 3, 0, 0)');
 
-      await button(page, 'Zoom 3×').click();
+      await getButton(page, 'Zoom 3×').click();
       await expect(page.locator('video')).toHaveCSS('transform', 'matrix(1, 0, 0, 1, 0, 0)');
     });
   });

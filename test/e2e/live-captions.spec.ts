@@ -4,11 +4,12 @@ import { dropName, fillName } from '@/pipeline/captions/name';
 import { SAMPLES_PER_SECOND } from '@/pipeline/sampling';
 import { readTemplates } from '@tools/captions/read-templates';
 
-import { bubble, button, hint, tapPet, warmUp } from '../live/drive';
+import { bubble, hint, tapPet, warmUp } from '../live/drive';
 import { observe, observed } from '../live/observe';
 import { SITTING_DOG, sittingDogIn } from '../live/sitting-dog';
 import { expect, goOffline, test } from './support';
 import { seedApp } from './support/app-state';
+import { getButton } from './support/controls';
 
 const TEMPLATES = readTemplates(['en', 'es', 'de']);
 const LANDSCAPE = { width: 640, height: 360 };
@@ -123,10 +124,10 @@ test.describe('with a dog that sits still', () => {
   test('acceptance check 9: captions follow the language in Settings', async ({ page }) => {
     await seedApp(page);
     await page.goto('/');
-    await button(page, 'Settings').click();
+    await getButton(page, 'Settings').click();
     await page.getByRole('button', { name: /Language/ }).click();
     await page.getByRole('radio', { name: 'Español' }).click();
-    await button(page, 'Atrás').click();
+    await getButton(page, 'Atrás').click();
     await tapPet(page);
     await expectCaption(page).toMatchObject({ locale: 'es', posture: 'sitting' });
   });
@@ -136,12 +137,12 @@ test.describe('with a dog that sits still', () => {
     await page.goto('/live');
     await expectCaption(page).toMatchObject({ personality: 'sassy', locale: 'en' });
 
-    await button(page, 'Switch pet').click();
+    await getButton(page, 'Switch pet').click();
     await page.getByRole('radio', { name: 'Rex' }).click();
-    await expect(button(page, 'Rex')).toBeVisible();
+    await expect(getButton(page, 'Rex')).toBeVisible();
     await expectCaption(page).toMatchObject({ personality: 'grumpy', locale: 'en' });
 
-    await button(page, 'Language: English').click();
+    await getButton(page, 'Language: English').click();
     await page.getByRole('radio', { name: 'Deutsch' }).click();
     await expectCaption(page).toMatchObject({ personality: 'grumpy', locale: 'de' });
   });
@@ -231,7 +232,7 @@ for (const [cameraSize, viewport] of [
           expect(aim.ahead).toBeGreaterThan(radius / 2);
           expect(aim.ahead).toBeLessThan(3 * radius);
         }).toPass({ timeout: 30_000 });
-        await button(page, 'Flip camera').click();
+        await getButton(page, 'Flip camera').click();
       }
     });
   });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { bubble, button, saveRecording, tapPet, waitForTimer } from '../live/drive';
+import { bubble, saveRecording, tapPet, waitForTimer } from '../live/drive';
 import { observe, observed, runningTracks } from '../live/observe';
 import { setPageHidden } from '../live/page-visibility';
 import { SITTING_DOG } from '../live/sitting-dog';
@@ -9,6 +9,7 @@ import { becomePremium } from './become-premium';
 import { expect, test } from './support';
 import { seedApp } from './support/app-state';
 import { expectAccessible } from './support/axe';
+import { getButton } from './support/controls';
 
 /** A blue patch left of the dog, from a quarter to a third of the way across. */
 const PATCH = 'drawbox=x=iw/4:y=ih*0.4:w=iw/12:h=ih*0.2:color=blue:t=fill';
@@ -41,7 +42,7 @@ test('acceptance check 7: a free user is taken to Premium, and nothing records',
 }) => {
   await page.goto('/live');
   await expect(bubble(page)).toBeVisible();
-  await button(page, 'Record with Premium').click();
+  await getButton(page, 'Record with Premium').click();
   await expect(page.getByRole('button', { name: 'Subscribe' })).toBeVisible();
   await expect.poll(() => runningTracks(page)).toEqual([]);
 
@@ -55,19 +56,19 @@ test('the export gets sound, the zoomed but unmirrored picture, and the bubbles 
   page,
 }) => {
   await goLiveWithPremium(page);
-  await button(page, 'Flip camera').click();
+  await getButton(page, 'Flip camera').click();
   await expect(bubble(page)).toBeVisible();
-  await button(page, 'Record').click();
+  await getButton(page, 'Record').click();
   await waitForTimer(page, 1);
-  await expect(button(page, 'Flip camera')).toBeDisabled();
+  await expect(getButton(page, 'Flip camera')).toBeDisabled();
   await expectAccessible(page);
 
   const before = (await observed(page)).bubbles.length;
   await page.mouse.click(195, 422);
   await expect.poll(async () => (await observed(page)).bubbles.length).toBeGreaterThan(before);
-  await button(page, 'Zoom 1×').click();
+  await getButton(page, 'Zoom 1×').click();
   await waitForTimer(page, Number((await page.getByRole('timer').innerText()).slice(-2)) + 3);
-  await button(page, 'Stop recording').click();
+  await getButton(page, 'Stop recording').click();
 
   const file = test.info().outputPath('footage.webm');
   const { captions } = await saveRecording(page, file);
@@ -93,7 +94,7 @@ test.describe(() => {
     page,
   }) => {
     await goLiveWithPremium(page);
-    await button(page, 'Record').click();
+    await getButton(page, 'Record').click();
     await expect(page.getByRole('timer', { name: 'without sound' })).toBeVisible();
     await waitForTimer(page, 2);
     await setPageHidden(page, true);
@@ -107,7 +108,7 @@ test.describe(() => {
 test('a recording stops by itself at 60 s', async ({ page }) => {
   await page.clock.install();
   await goLiveWithPremium(page);
-  await button(page, 'Record').click();
+  await getButton(page, 'Record').click();
   await waitForTimer(page, 1);
   await page.clock.fastForward(50_000);
   await expect(page.getByRole('timer')).toHaveText(/^0:5\d$/);

@@ -2,10 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import { glob } from 'tinyglobby';
 
-import { button } from '../clips/browser';
 import { appDist, expect, test } from './support';
 import { seedApp } from './support/app-state';
 import { buildForTests } from './support/build-app';
+import { getButton } from './support/controls';
 
 const failingDist = `${appDist}-failing`;
 
@@ -28,11 +28,11 @@ test('acceptance check 12: a failed purchase shows an error, and the user stays 
 }) => {
   await seedApp(page);
   await page.goto('/premium');
-  await button(page, 'Subscribe').click();
+  await getButton(page, 'Subscribe').click();
   await expect(page.getByRole('alert')).toContainText('The payment service refused the request');
 
   await page.reload();
-  await expect(button(page, 'Subscribe')).toBeVisible();
+  await expect(getButton(page, 'Subscribe')).toBeVisible();
   const stored = await page.evaluate(() =>
     localStorage.getItem('pet-camera-kept/entitlement/current'),
   );

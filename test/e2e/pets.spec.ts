@@ -3,30 +3,29 @@ import type { Page } from '@playwright/test';
 import { makePet } from '../support/pets';
 import { expect, test } from './support';
 import { seedApp } from './support/app-state';
+import { getButton } from './support/controls';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const field = (page: Page, name: string) => page.getByRole('textbox', { name });
 
 test('acceptance checks 1 and 2: from a fresh install to a sassy beagle', async ({ page }) => {
   await page.goto('/');
   await expect(page.getByText('For entertainment only')).toBeVisible();
-  await button(page, 'I understand').click();
+  await getButton(page, 'I understand').click();
   await expect(heading(page, 'Add your first pet')).toBeVisible();
 
-  await button(page, 'Add a pet').click();
+  await getButton(page, 'Add a pet').click();
   await page.getByRole('radio', { name: 'Dog' }).click();
   await field(page, 'Name').fill('Biscuit');
   await field(page, 'Breed').fill('beag');
-  await button(page, 'Beagle').click();
-  await button(page, 'Save').dblclick();
+  await getButton(page, 'Beagle').click();
+  await getButton(page, 'Save').dblclick();
   for (const name of ['a fan', 'you to fetch', 'spa package', 'interior design', 'hairdo']) {
     await page.getByRole('radio', { name }).click();
   }
   await expect(heading(page, 'Sassy')).toBeVisible();
-  await button(page, 'Done').click();
-  await expect(button(page, 'Biscuit, Dog · Beagle · Sassy')).toBeVisible();
+  await getButton(page, 'Done').click();
+  await expect(getButton(page, 'Biscuit, Dog · Beagle · Sassy')).toBeVisible();
 
   await page.reload();
   await expect(page.getByText('Dog · Beagle · Sassy')).toHaveCount(1);
@@ -36,11 +35,11 @@ test('acceptance checks 1 and 2: from a fresh install to a sassy beagle', async 
 test('acceptance check 3: an empty name blocks Save, with an error beside it', async ({ page }) => {
   await seedApp(page, { pets: [] });
   await page.goto('/pet');
-  await button(page, 'Save').click();
+  await getButton(page, 'Save').click();
 
   await expect(field(page, 'Name')).toHaveAccessibleDescription("Enter your pet's name.");
   await expect(field(page, 'Name')).toBeFocused();
-  await button(page, 'Back').click();
+  await getButton(page, 'Back').click();
   await expect(heading(page, 'Add your first pet')).toBeVisible();
 });
 
@@ -57,29 +56,29 @@ test('after "Delete all data", Back does not get past the disclaimer either', as
   await seedApp(page);
   await page.goto('/');
   await page.goto('/settings');
-  await button(page, 'Delete all data').click();
-  await button(page, 'Delete everything').click();
-  await expect(button(page, 'I understand')).toBeVisible();
+  await getButton(page, 'Delete all data').click();
+  await getButton(page, 'Delete everything').click();
+  await expect(getButton(page, 'I understand')).toBeVisible();
 
   await page.goBack();
-  await button(page, 'I understand').click();
+  await getButton(page, 'I understand').click();
   await expect(heading(page, 'Add your first pet')).toBeVisible();
 });
 
 test("the browser's Back asks before typed text is lost", async ({ page }) => {
   await seedApp(page);
   await page.goto('/');
-  await button(page, 'Add a pet').click();
+  await getButton(page, 'Add a pet').click();
   await field(page, 'Name').fill('Mochi');
   // Playwright would wait for a page that never comes.
   const pressBack = () => void page.goBack().catch(() => undefined);
   pressBack();
-  await button(page, 'Cancel').click();
+  await getButton(page, 'Cancel').click();
   await expect(field(page, 'Name')).toHaveValue('Mochi');
   await expect(page).toHaveURL('/pet');
 
   pressBack();
-  await button(page, 'Discard').click();
+  await getButton(page, 'Discard').click();
   await expect(heading(page, 'Pets')).toBeVisible();
   await expect(page).toHaveURL('/');
 });
@@ -93,9 +92,9 @@ test('odd names show exactly as typed', async ({ page }) => {
     await page.mouse.down();
     await expect(heading(page, name)).toBeVisible();
     await page.mouse.up();
-    await button(page, 'Delete').click();
+    await getButton(page, 'Delete').click();
     await expect(heading(page, `Delete ${name}?`)).toBeVisible();
-    await button(page, 'Cancel').click();
+    await getButton(page, 'Cancel').click();
   }
 });
 
@@ -105,13 +104,13 @@ test("two tabs see, and do not undo, each other's changes", async ({ page, conte
   for (const tab of [page, other]) await tab.goto(`/pet?id=${makePet().id}`);
   await field(page, 'Name').fill('Sir Biscuit');
   await field(other, 'Breed').fill('Sofa wolf');
-  await button(page, 'Save').click();
+  await getButton(page, 'Save').click();
   await expect(heading(page, 'Pets')).toBeVisible();
-  await button(other, 'Save').click();
+  await getButton(other, 'Save').click();
 
   for (const tab of [page, other]) {
-    await expect(button(tab, 'Sir Biscuit, Dog · Sofa wolf · Sassy')).toBeVisible();
-    await button(tab, 'Settings').click();
+    await expect(getButton(tab, 'Sir Biscuit, Dog · Sofa wolf · Sassy')).toBeVisible();
+    await getButton(tab, 'Settings').click();
   }
   await page.getByRole('radio', { name: 'Chatty' }).press('Space');
   await other.getByRole('switch').press('Space');
@@ -138,12 +137,12 @@ test('with storage full and one record damaged, the user is told and nothing is 
       }
     }
   });
-  await button(page, 'Save').click();
+  await getButton(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText("couldn't be saved");
   await expect(field(page, 'Name')).toHaveValue('Mochi');
 
   await page.goto('/');
-  await expect(button(page, /^Biscuit/)).toBeVisible();
+  await expect(getButton(page, /^Biscuit/)).toBeVisible();
   await expect(page.getByText("1 saved pet can't be opened")).toBeVisible();
   expect(await page.evaluate(() => localStorage['pet-camera/pets/chewed'])).toBe(
     '{"version":1,"va',
@@ -155,13 +154,13 @@ test('of 200 pets only those near the screen are drawn, and the last can be reac
 }) => {
   await seedApp(page, { pets: Array.from({ length: 200 }, (_, i) => ({ name: `Pet ${i + 1}` })) });
   await page.goto('/');
-  await button(page, /^Pet 1,/).hover();
+  await getButton(page, /^Pet 1,/).hover();
   const last = page.getByLabel('Edit or delete Pet 200');
   while ((await last.count()) === 0) await page.mouse.wheel(0, 1000);
 
   await expect.poll(() => page.getByLabel('Edit or delete').count()).toBeLessThan(50);
   await last.click();
-  await button(page, 'Edit').click();
+  await getButton(page, 'Edit').click();
   await expect(field(page, 'Name')).toHaveValue('Pet 200');
 });
 
@@ -173,7 +172,7 @@ for (const [locale, accept, lang] of [
     test.use({ locale });
     test(`gets ${lang}`, async ({ page }) => {
       await page.goto('/');
-      await expect(button(page, accept)).toBeVisible();
+      await expect(getButton(page, accept)).toBeVisible();
       await expect(page.locator('html')).toHaveAttribute('lang', lang);
     });
   });

@@ -5,10 +5,10 @@ import { serveApp } from '@tools/serve/serve-app';
 import { createApp } from '../../server/app';
 import { openDatabase } from '../../server/database';
 import { operate } from '../backend/commands';
-import { button } from '../clips/browser';
 import { expect, test as base } from './support';
 import { seedApp } from './support/app-state';
 import { expectAccessible } from './support/axe';
+import { getButton } from './support/controls';
 
 const DAY_MS = 86_400_000;
 const CALLS = '**/api/subscriptions{,/*}';
@@ -35,7 +35,7 @@ const heading = (page: Page, name: string) => page.getByRole('heading', { name, 
 
 async function request(page: Page) {
   await page.goto('/premium');
-  await button(page, 'Subscribe').dblclick();
+  await getButton(page, 'Subscribe').dblclick();
   await expect(heading(page, 'Waiting for activation')).toBeVisible();
   return page.getByText(/^\w{4}(-\w{4}){5}$/).innerText();
 }
@@ -72,13 +72,13 @@ test('after a reinstall the copied code restores Premium, and a mistyped one say
   page,
 }) => {
   const code = await subscribe(page, '2090-05-01');
-  await button(page, 'Copy code').click();
+  await getButton(page, 'Copy code').click();
   await expect(page.getByText('Code copied')).toBeVisible();
   await page.goto('/api/health');
   await page.evaluate(() => localStorage.clear());
   await page.goto('/premium');
 
-  await button(page, 'Restore').click();
+  await getButton(page, 'Restore').click();
   const field = page.getByRole('textbox', { name: 'Restore code' });
   await expect(field).toBeFocused();
   await field.fill(code.slice(0, -1) + (code.endsWith('7') ? '8' : '7'));
@@ -95,11 +95,11 @@ test('after a reinstall the copied code restores Premium, and a mistyped one say
 test('Premium ends while the app stays open, and can be asked for again', async ({ page }) => {
   const code = await subscribe(page, '2090-05-01');
   await operator('renew', code, '--until', new Date(Date.now() + 20_000).toISOString());
-  await button(page, 'Restore').click();
+  await getButton(page, 'Restore').click();
   await expect(page.getByText(/^Active until (?!May 1, 2090)/)).toBeVisible();
   await expect(heading(page, 'Premium has ended')).toBeVisible();
 
-  await button(page, 'Subscribe').click();
+  await getButton(page, 'Subscribe').click();
   await expect(heading(page, 'Waiting for activation')).toBeVisible();
   expect(await operator('list')).toMatchObject([{ status: 'PENDING' }, { status: 'EXPIRED' }]);
 });
@@ -109,7 +109,7 @@ test('an answer that is lost times out, and a retry after a restart makes no sec
 }) => {
   await page.route(CALLS, (route) => route.fetch(), { times: 1 });
   await page.goto('/premium');
-  await button(page, 'Subscribe').click();
+  await getButton(page, 'Subscribe').click();
   await expect(page.getByRole('alert')).toContainText("Couldn't reach payment service");
   const stored = await operator('list');
   expect(stored).toHaveLength(1);
@@ -130,7 +130,7 @@ test('a subscriber keeps Premium through a 500, a captive portal and broken JSON
   for (const answer of answers) {
     await page.route(CALLS, (route) => route.fulfill(answer));
     await page.reload();
-    await button(page, 'Restore').click();
+    await getButton(page, 'Restore').click();
     await expect(page.getByRole('alert')).toContainText("Couldn't reach payment service");
     await expect(heading(page, 'You have Premium')).toBeVisible();
   }

@@ -1,9 +1,10 @@
 import type { Page, Request } from '@playwright/test';
 import { glob } from 'tinyglobby';
 
-import { button, expectSaved, pick, saveToAlbum } from '../clips/browser';
+import { expectSaved, pick, saveToAlbum } from '../clips/browser';
 import { bubble, tapPet, waitForTimer } from '../live/drive';
 import { appDist, clipPath, expect, test } from './support';
+import { getButton } from './support/controls';
 
 const CLIP = 'dog-spaniel-sit';
 
@@ -14,39 +15,39 @@ const BROWSER_HEADER =
 test.use({ camera: CLIP, serviceWorkers: 'allow' });
 
 async function addPetAndTakeQuiz(page: Page) {
-  await button(page, 'I understand').click();
-  await button(page, 'Add a pet').click();
+  await getButton(page, 'I understand').click();
+  await getButton(page, 'Add a pet').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Biscuit');
   await page.getByRole('radio', { name: 'Dog' }).click();
-  await button(page, 'Save').click();
+  await getButton(page, 'Save').click();
   for (let question = 1; question <= 5; question++) {
     await expect(page.getByText(`Question ${question} of 5`)).toBeVisible();
     await page.getByRole('radio').first().click();
   }
-  await button(page, 'Done').click();
+  await getButton(page, 'Done').click();
 }
 
 async function subscribeAndRecord(page: Page) {
   await tapPet(page);
   await expect(bubble(page)).toBeVisible();
-  await button(page, 'Record with Premium').click();
-  await button(page, 'Subscribe').click();
-  await button(page, 'Done').click();
+  await getButton(page, 'Record with Premium').click();
+  await getButton(page, 'Subscribe').click();
+  await getButton(page, 'Done').click();
   await expect(bubble(page)).toBeVisible();
-  await button(page, 'Record').click();
+  await getButton(page, 'Record').click();
   await waitForTimer(page, 2);
-  await button(page, 'Stop recording').click();
+  await getButton(page, 'Stop recording').click();
   await expectSaved(page);
-  await Promise.all([page.waitForEvent('download'), button(page, 'Share').click()]);
+  await Promise.all([page.waitForEvent('download'), getButton(page, 'Share').click()]);
 }
 
 async function exportFromAlbumAndPlay(page: Page) {
   await tapPet(page);
   await pick(page, clipPath(CLIP), 'Album');
-  await button(page, 'Export captioned clip').click();
+  await getButton(page, 'Export captioned clip').click();
   await expectSaved(page);
   await saveToAlbum(page);
-  await button(page, 'Clips').click();
+  await getButton(page, 'Clips').click();
   await page
     .getByRole('button', { name: /^Biscuit, .*\d:\d\d/ })
     .first()
@@ -55,10 +56,10 @@ async function exportFromAlbumAndPlay(page: Page) {
 }
 
 async function deleteAllData(page: Page) {
-  await button(page, 'Settings').click();
+  await getButton(page, 'Settings').click();
   await page.getByRole('button', { name: /^Delete all data/ }).click();
-  await button(page, 'Delete everything').click();
-  await expect(button(page, 'I understand')).toBeVisible();
+  await getButton(page, 'Delete everything').click();
+  await expect(getButton(page, 'I understand')).toBeVisible();
 }
 
 test('a full use of the app asks only for its own files and the two payment calls', async ({

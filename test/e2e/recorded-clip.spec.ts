@@ -1,11 +1,12 @@
 import { writeFile } from 'node:fs/promises';
 
-import { button, expectSaved, storedFiles } from '../clips/browser';
+import { expectSaved, storedFiles } from '../clips/browser';
 import { framesOf } from '../clips/footage';
 import { inspect } from '../media/ffmpeg';
 import { becomePremium } from './become-premium';
 import { expect, test } from './support';
 import { seedApp } from './support/app-state';
+import { getButton } from './support/controls';
 
 const LOOP_MS = 5000;
 
@@ -47,8 +48,8 @@ test('acceptance 8: ten recorded seconds have the bubbles that were seen, and ar
   await expect(page.getByTestId('caption-bubble').first()).toBeVisible();
   await expect(page.getByTestId('caption-bubble')).toHaveCount(0);
 
-  await button(page, 'Record').click();
-  const onScreen = await button(page, 'Stop recording').evaluate(async (stop: HTMLElement) => {
+  await getButton(page, 'Record').click();
+  const onScreen = await getButton(page, 'Stop recording').evaluate(async (stop: HTMLElement) => {
     const video = document.querySelector('video')!;
     const canvas = new OffscreenCanvas(480, 1).getContext('2d', { willReadFrequently: true })!;
     const pictures: { bottomRow: number; bubble: boolean }[] = [];
@@ -72,9 +73,9 @@ test('acceptance 8: ten recorded seconds have the bubbles that were seen, and ar
   });
   await expectSaved(page);
 
-  await button(page, 'Share').click();
+  await getButton(page, 'Share').click();
   await expect.poll(() => shared).toHaveLength(1);
-  await button(page, 'Clips').click();
+  await getButton(page, 'Clips').click();
   await expect(page.getByRole('button', { name: /^Biscuit, .*0:1\d/ })).toBeVisible();
 
   const [path, contents] = Object.entries(await storedFiles(page)).find(([name]) =>

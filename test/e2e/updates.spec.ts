@@ -6,10 +6,11 @@ import type { Page } from '@playwright/test';
 import { writeServiceWorker } from '@tools/build/service-worker';
 
 import { expectSaved } from '../clips/browser';
-import { bubble, button, tapPet, waitForTimer } from '../live/drive';
+import { bubble, tapPet, waitForTimer } from '../live/drive';
 import { becomePremium } from './become-premium';
 import { appDist, expect, offlineCopyKept, test } from './support';
 import { seedApp } from './support/app-state';
+import { getButton } from './support/controls';
 
 test.use({
   serviceWorkers: 'allow',
@@ -68,7 +69,7 @@ test.describe(() => {
     await tapPet(page);
     await expect(bubble(page)).toBeVisible();
     await publish(dist, 'second');
-    await button(page, 'Record').click();
+    await getButton(page, 'Record').click();
 
     const otherTab = await context.newPage();
     await otherTab.goto('/');
@@ -77,7 +78,7 @@ test.describe(() => {
     await expect.poll(isWaiting).toBe(true);
 
     await waitForTimer(page, 2);
-    await button(page, 'Stop recording').click();
+    await getButton(page, 'Stop recording').click();
     await expectSaved(page);
     expect(await isWaiting()).toBe(true);
 

@@ -1,16 +1,19 @@
 import { readFile } from 'node:fs/promises';
+import { setTimeout } from 'node:timers/promises';
 
 import type { Page } from '@playwright/test';
 
 import { POPPED_MS } from '@/features/video/caption-edits';
+import { STALL_SECONDS } from '@/media/session';
 
-import { analysed, button, expectSaved, openVideo, pick, saveToAlbum } from '../clips/browser';
+import { analysed, expectSaved, openVideo, pick, saveToAlbum } from '../clips/browser';
 import { filmVisit, framesOf, VISIT } from '../clips/footage';
 import { inspect } from '../media/ffmpeg';
 import { becomePremium } from './become-premium';
 import { clipPath, expect, goOffline, requireShared, sharedPath, test } from './support';
 import { seedApp } from './support/app-state';
 import { expectAccessible } from './support/axe';
+import { getButton } from './support/controls';
 
 requireShared();
 
@@ -48,13 +51,27 @@ test.describe(() => {
   });
 });
 
+test('a model download longer than the stall timeout does not fail the analysis', async ({
+  page,
+}) => {
+  let delayedRequestCount = 0;
+  await page.context().route('**/keypoints*.tflite', async (route) => {
+    delayedRequestCount += 1;
+    await setTimeout((STALL_SECONDS + 3) * 1000);
+    await route.continue();
+  });
+  await openVideo(page, await visit());
+  await expect(page.getByTestId('caption-bubble')).toBeVisible({ timeout: 120_000 });
+  expect(delayedRequestCount).toBeGreaterThan(0);
+});
+
 test('the exported file has its sound, and the bubble above the head while the dog is there', async ({
   page,
 }) => {
   await becomePremium(page);
   await openVideo(page, await visit());
   await analysed(page);
-  await button(page, 'Export captioned clip').click();
+  await getButton(page, 'Export captioned clip').click();
   await expectSaved(page);
   await expectAccessible(page);
   const clip = await saveToAlbum(page);
@@ -88,33 +105,33 @@ test('scrubbing always finds the same caption, and edits reach the exported file
   const first = (await bubble.getAttribute('aria-label'))!;
   await scrubTo(page, 0.5);
   await expect(bubble).toBeHidden();
-  await button(page, 'Add').click();
+  await getButton(page, 'Add').click();
   await expect(page.getByText('Move to a moment with your pet in view.')).toBeVisible();
-  await button(page, 'Next caption').click();
+  await getButton(page, 'Next caption').click();
   await expect(bubble).toHaveAccessibleName(first);
 
   await page.getByRole('switch', { name: 'Show what the camera sees' }).click();
   await expect(page.getByTestId('skeleton')).toContainText(/Sitting\s*\d+%/);
   await expectAccessible(page);
 
-  await button(page, 'Swap').click();
+  await getButton(page, 'Swap').click();
   await expectAccessible(page);
   const other = page.getByRole('radio', { checked: false }).first();
   const swapped = await other.innerText();
   await other.click();
   await expect(bubble).toHaveAccessibleName(swapped);
 
-  await button(page, 'Remove').click();
+  await getButton(page, 'Remove').click();
   await expect(bubble).toBeHidden();
   await scrubTo(page, 4);
-  await button(page, 'Add').click();
-  await button(page, 'Reword').click();
+  await getButton(page, 'Add').click();
+  await getButton(page, 'Reword').click();
   await page.getByRole('textbox', { name: 'Caption' }).fill('<b>Mine</b> {name} 🐕');
   await expectAccessible(page);
-  await button(page, 'Save').click();
+  await getButton(page, 'Save').click();
   await expect(bubble).toHaveAccessibleName('<b>Mine</b> {name} 🐕');
 
-  await button(page, 'Export captioned clip').click();
+  await getButton(page, 'Export captioned clip').click();
   await expectSaved(page);
   const frames = await framesOf(await saveToAlbum(page));
   const shownMs = 1000 * frames.find((frame) => frame.bubble)!.seconds;

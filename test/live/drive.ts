@@ -5,8 +5,8 @@ import type { Page } from '@playwright/test';
 import type { Timeline } from '@/pipeline/types';
 
 import { observed } from './observe';
+import { getButton } from '../e2e/support/controls';
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const bubble = (page: Page) => page.getByTestId('caption-bubble').last();
 export const hint = (page: Page) => page.getByText('Point at your cat or dog');
 
@@ -22,7 +22,7 @@ export async function warmUp(page: Page) {
 }
 
 export async function leaveCamera(page: Page) {
-  await button(page, 'Back').click();
+  await getButton(page, 'Back').click();
   await page.locator('video').waitFor({ state: 'detached' });
 }
 
