@@ -9,6 +9,8 @@ test('a write that finds the file locked is refused, and the next one is really 
   const other = openSqlite(site.database);
   other.prepare('BEGIN IMMEDIATE').run([]);
   const refused = await fetch(`${backend.url}/subscriptions`, { method: 'POST' });
+  // `close` alone keeps the lock until the statement above is garbage-collected.
+  other.prepare('ROLLBACK').run([]);
   other.close();
   expect(refused.status).toBe(503);
 

@@ -5,7 +5,6 @@ import type { Page } from '@playwright/test';
 import fc from 'fast-check';
 
 import {
-  button,
   expectSaved,
   exportVideo,
   openVideo,
@@ -21,6 +20,7 @@ import { becomePremium } from './become-premium';
 import { clipPath, expect, requireShared, test } from './support';
 import { seedApp } from './support/app-state';
 import { expectAccessible } from './support/axe';
+import { getButton } from './support/controls';
 
 requireShared();
 
@@ -44,11 +44,11 @@ test('acceptance 10: a deleted pet’s two clips stay, as "Unknown pet"', async 
     .getByRole('button', { name: /Biscuit/ })
     .first()
     .click({ delay: 1000 });
-  await button(page, 'Delete').click();
-  await button(page, 'Delete pet, keep clips').click();
+  await getButton(page, 'Delete').click();
+  await getButton(page, 'Delete pet, keep clips').click();
   await expect(page.getByText('Add your first pet')).toBeVisible();
 
-  await button(page, 'Clips').click();
+  await getButton(page, 'Clips').click();
   await expect(tiles(page)).toContainText(['Unknown pet', 'Unknown pet']);
   await expect(tiles(page).first().locator('img')).toHaveJSProperty('naturalWidth', 480);
   await expectAccessible(page);
@@ -56,17 +56,17 @@ test('acceptance 10: a deleted pet’s two clips stay, as "Unknown pet"', async 
   await tiles(page).first().click();
   await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', /[12]/);
   await expectAccessible(page);
-  await button(page, 'Delete clip').click();
-  await button(page, 'Delete').click();
+  await getButton(page, 'Delete clip').click();
+  await getButton(page, 'Delete').click();
   await expect(tiles(page)).toHaveCount(1);
   expect(Object.keys(await storedFiles(page))).toHaveLength(2);
 
   await page.goto('/settings');
-  await button(page, 'Delete all data').click();
-  await button(page, 'Delete everything').click();
-  await button(page, 'I understand').click();
+  await getButton(page, 'Delete all data').click();
+  await getButton(page, 'Delete everything').click();
+  await getButton(page, 'I understand').click();
   expect(Object.keys(await storedFiles(page))).toEqual([]);
-  await button(page, 'Clips').click();
+  await getButton(page, 'Clips').click();
   await expect(page.getByText('No clips yet')).toBeVisible();
   await expectAccessible(page);
 });
@@ -90,21 +90,21 @@ test('a full disk, before or during an export, leaves no partial clip and loses 
 
   await openVideo(page, video);
   await reportFree(199e6);
-  await button(page, 'Export captioned clip').click();
+  await getButton(page, 'Export captioned clip').click();
   await expect(refusal).toBeVisible();
   await expectAccessible(page);
 
-  await button(page, 'Back').click();
+  await getButton(page, 'Back').click();
   await reportFree(1e9);
   await setQuota(usage + 20_000);
-  await button(page, 'Export captioned clip').click();
+  await getButton(page, 'Export captioned clip').click();
   await expect(refusal).toBeVisible();
   expect(await storedFiles(page)).toEqual(before);
 
   await setQuota();
-  await button(page, 'Try again').click();
+  await getButton(page, 'Try again').click();
   await expectSaved(page);
-  await button(page, 'Clips').click();
+  await getButton(page, 'Clips').click();
   await expect(tiles(page)).toHaveCount(2);
 });
 
