@@ -1,52 +1,44 @@
-"""Has DETR box the pets that nobody boxed, and what could be mistaken for one."""
+"""Runs the detector on the pictures that have no box label yet, which adds them to training."""
 
-import numpy as np
 import torch
+from torch import Tensor, nn
 
 from bank import Bank
+from box_labels import read_box_labels, write_box_labels
+from detector import compute_ious, decode_grid
 from device import DEVICE, half_precision
+from fit import load_weights
 from footage import normalise
-from names import LABELS, Array
+from networks import DETECTOR_SIDE, Detector
 
-FOUND = LABELS / "boxes.npz"
-SIDE = 480
-MOST_PER_PICTURE = 4
-# COCO classes: cat; dog; bird to giraffe and teddy bear; person.
-KINDS = ([17], [18], [16, 19, 20, 21, 22, 23, 24, 25, 88], [1])
+BATCH_SIZE = 64
+SECOND_PET_SCORE = 0.5
 
 
-def read_found() -> dict[str, Array]:
-    """By picture, rows of two corners, then the chances of cat, dog, other animal and person."""
-    if not FOUND.exists():
-        return {}
-    saved = np.load(FOUND)
-    return dict(zip(saved["keys"].tolist(), saved["rows"] / np.float32(255), strict=True))
+def _detect_single_pets(network: nn.Module, bank: Bank, pictures: Tensor) -> Tensor:
+    """Returns a box label for each picture. Its score is 0 if the picture shows several pets."""
+    sizes = bank.size_of(pictures)
+    longer_sides = sizes.amax(1, keepdim=True)
+    frames = normalise(bank.cut_upright(pictures, sizes / 2, longer_sides / 2, DETECTOR_SIDE))
+    with half_precision():
+        logits, _, boxes = decode_grid(network(frames))
+    scores = logits.sigmoid()
+    best_scores, best_cells = scores.max(1, keepdim=True)
+    best_boxes = boxes.take_along_dim(best_cells[..., None], 1)
+    ious, _ = compute_ious(best_boxes, boxes)
+    has_second_pet = ((ious < 0.2) & (scores > SECOND_PET_SCORE)).any(1, keepdim=True)
+    corners = best_boxes[:, 0] * (longer_sides / sizes).repeat(1, 2) / 2 + 0.5
+    return torch.cat([corners.clamp(0, 1), best_scores * ~has_second_pet], 1)
 
 
 @torch.no_grad()
-def find_boxes(bank: Bank) -> None:
-    from transformers import DetrForObjectDetection  # Slow to import, and needed only here.
-
-    detr = DetrForObjectDetection.from_pretrained("facebook/detr-resnet-50").eval()
-    torch.nn.Module.to(detr, DEVICE)
-    found = read_found()
-    missing = [index for index, picture in enumerate(bank.pictures) if picture.key not in found]
-    for first in range(0, len(missing), 96):
-        indices = missing[first : first + 96]
-        pictures = torch.tensor(indices, device=DEVICE)
-        sizes = bank.size_of(pictures)
-        longer = sizes.amax(1, keepdim=True)
-        with half_precision():
-            output = detr(normalise(bank.cut_upright(pictures, sizes / 2, longer / 2, SIDE)))
-        classes = output.logits.float().softmax(2)
-        chances = torch.stack([classes[..., kind].sum(2) for kind in KINDS], 2)
-        centre, extent = output.pred_boxes.float().chunk(2, 2)
-        corners = torch.cat([centre - extent / 2, centre + extent / 2], 2) - 0.5
-        corners = (corners * (longer / sizes).repeat(1, 2)[:, None] + 0.5).clamp(0, 1)
-        interest, best = (chances @ chances.new_tensor([1, 1, 0.7, 0.3])).topk(MOST_PER_PICTURE)
-        rows = torch.cat([corners, chances], 2).take_along_dim(best[..., None], 1)
-        rows = rows * (interest[..., None] > 0.2)
-        for index, kept in zip(indices, rows.cpu().numpy(), strict=True):
-            found[bank.pictures[index].key] = kept
-    as_bytes = np.round(np.stack(list(found.values())) * 255).astype(np.uint8)
-    np.savez_compressed(FOUND, keys=list(found), rows=as_bytes)
+def label_boxes(bank: Bank) -> None:
+    network = load_weights(Detector(), "detector").to(DEVICE).eval()
+    box_labels = read_box_labels()
+    missing = [i for i, picture in enumerate(bank.pictures) if picture.key not in box_labels]
+    for start in range(0, len(missing), BATCH_SIZE):
+        indices = missing[start : start + BATCH_SIZE]
+        rows = _detect_single_pets(network, bank, torch.tensor(indices, device=DEVICE))
+        for index, row in zip(indices, rows.cpu().numpy(), strict=True):
+            box_labels[bank.pictures[index].key] = row
+    write_box_labels(box_labels)

@@ -14,7 +14,7 @@ from names import DATA, KEYPOINTS, LABELS
 # To leave a set out of training, name it here as its rows' ids begin ("oxford_pets"), or "clips".
 EXCLUDED_SETS: tuple[str, ...] = ()
 
-# Model-labelled from contact sheets: a photo's key, the pet's corners and its postures.
+# Model-labelled: a photo's key, the pet's corners and its postures.
 OWN_POSTURES = LABELS / "postures.tsv"
 
 PHOTO_VALIDATION_SHARE = 0.1

@@ -5,11 +5,12 @@ import torch.nn.functional as F
 from torch import Tensor, nn
 
 from bank import Bank
-from device import DEVICE, ON_GPU, compiled, floats, half_precision
-from find_boxes import read_found
-from fit import fit, mobile_run
+from box_labels import read_box_labels
+from device import DEVICE, floats, half_precision
+from fit import create_fine_tuning_run, fit
 from networks import DETECTOR_SIDE, DETECTOR_STRIDE, Detector, cell_centres
 from pets import gather_pets
+from pretrained import CALIBRATION_IMAGE_COUNT, load_imagenet_weights
 from scenes import Scenes, pets_by_picture, plain_scenes, random_scenes
 
 CELLS = cell_centres(DETECTOR_SIDE // DETECTOR_STRIDE).to(DEVICE)
@@ -17,13 +18,13 @@ HALF_CELL = DETECTOR_STRIDE / DETECTOR_SIDE
 PET_FREE_SHARE = 0.24
 
 
-def _decode(grid: Tensor) -> tuple[Tensor, Tensor, Tensor]:
+def decode_grid(grid: Tensor) -> tuple[Tensor, Tensor, Tensor]:
     cells = grid.float().flatten(2).mT
     before, after = cells[..., 2:].clamp(max=2).exp().chunk(2, 2)
     return cells[..., 0], cells[..., 1], torch.cat([CELLS - before, CELLS + after], 2)
 
 
-def _overlaps(a: Tensor, b: Tensor) -> tuple[Tensor, Tensor]:
+def compute_ious(a: Tensor, b: Tensor) -> tuple[Tensor, Tensor]:
     """Intersection over union, plain and generalised."""
     low, high = a.minimum(b), a.maximum(b)
     shared = (low[..., 2:] - high[..., :2]).clamp(min=0).prod(-1)
@@ -34,7 +35,7 @@ def _overlaps(a: Tensor, b: Tensor) -> tuple[Tensor, Tensor]:
 
 
 def _loss(grid: Tensor, scenes: Scenes) -> Tensor:
-    pet, dog, boxes = _decode(grid)
+    pet, dog, boxes = decode_grid(grid)
     first, second = scenes.boxes[:, None].chunk(2, 3)
     core = ((second - first) * 0.2).clamp(min=HALF_CELL * 1.3)
     distance = ((CELLS[:, None] - (first + second) / 2).abs() / core).amax(3)
@@ -42,7 +43,7 @@ def _loss(grid: Tensor, scenes: Scenes) -> Tensor:
     near = distance < 1
     # Small pets own few cells, so each of theirs counts for more.
     weights = near * HALF_CELL / core[:, 0].prod(2).sqrt().gather(1, nearest)
-    overlap, generalised = _overlaps(boxes, scenes.boxes.take_along_dim(nearest[..., None], 1))
+    overlap, generalised = compute_ious(boxes, scenes.boxes.take_along_dim(nearest[..., None], 1))
     wanted = near * (0.5 + 0.5 * overlap.detach())
     scoring = F.binary_cross_entropy_with_logits(pet, wanted, reduction="none")
     scoring = scoring * (pet.sigmoid() - wanted).square() * torch.where(near, weights * 2, 0.7)
@@ -57,12 +58,12 @@ def _loss(grid: Tensor, scenes: Scenes) -> Tensor:
 def _figures(network: nn.Module, bank: Bank, table: Tensor, pictures: Tensor) -> dict[str, float]:
     network.eval()
     found, false = [], []
-    for chunk in pictures.split(256):
+    for chunk in pictures.split(32):
         scenes = plain_scenes(bank, table, chunk)
         with half_precision():
-            pet, _, boxes = _decode(network(scenes.frames))
+            pet, _, boxes = decode_grid(network(scenes.frames))
         score, best = pet.sigmoid().max(1)
-        overlap, _ = _overlaps(boxes.take_along_dim(best[:, None, None], 1), scenes.boxes)
+        overlap, _ = compute_ious(boxes.take_along_dim(best[:, None, None], 1), scenes.boxes)
         has_pet = scenes.shown[:, 0] > 0
         found.append(((score > 0.4) & (overlap.amax(1) > 0.5))[has_pet])
         false.append((score > 0.4)[~has_pet])
@@ -72,29 +73,32 @@ def _figures(network: nn.Module, bank: Bank, table: Tensor, pictures: Tensor) ->
     }
 
 
-def train_detector(bank: Bank, minutes: float, batch: int) -> None:
+def train_detector(bank: Bank, minutes: float, batch_size: int) -> None:
     table = pets_by_picture(bank, gather_pets(bank.pictures))
     validation = floats([picture.validation for picture in bank.pictures]).bool()
     pet_free = floats([not picture.marks for picture in bank.pictures]).bool()
-    found = read_found()
-    lookalike = floats([found[picture.key][0, 4:7].sum() for picture in bank.pictures])
+    box_labels = read_box_labels()
+    detection_scores = floats([box_labels[picture.key][4] for picture in bank.pictures])
     has_pet, has_dog = table[:, 0, 5] > 0, table[:, 0, 4] > 0
     cats, dogs, empty = (
         F.normalize(kind.float() * ~validation, p=1, dim=0)
-        for kind in (has_pet & ~has_dog, has_dog, pet_free * (1 + 2 * lookalike))
+        for kind in (has_pet & ~has_dog, has_dog, pet_free * (1 + 2 * detection_scores))
     )
     weights = (cats + dogs) * (1 - PET_FREE_SHARE) / 2 + empty * PET_FREE_SHARE
-    network = Detector(pretrained=True).to(DEVICE)
-    forward = compiled(network) if ON_GPU else network
+    network = Detector().to(DEVICE)
 
-    def loss() -> Tensor:
-        scenes = random_scenes(
-            bank, table, weights.multinomial(batch, True), empty.multinomial(batch, True)
-        )
+    def sample_scenes(count: int) -> Scenes:
+        pictures, backgrounds = weights.multinomial(count, True), empty.multinomial(count, True)
+        return random_scenes(bank, table, pictures, backgrounds)
+
+    def compute_loss() -> Tensor:
+        scenes = sample_scenes(batch_size)
         with half_precision():
-            grid = forward(scenes.frames)
+            grid = network(scenes.frames)
         return _loss(grid, scenes)
 
     judged = (validation & (has_pet | pet_free)).nonzero()[:, 0]
-    run = mobile_run("detector", minutes, batch)
-    fit(run, network, loss, lambda: _figures(network, bank, table, judged))
+    run = create_fine_tuning_run("detector", minutes, batch_size)
+    if not run.checkpoint_path.exists():
+        load_imagenet_weights(network.backbone, sample_scenes(CALIBRATION_IMAGE_COUNT).frames)
+    fit(run, network, compute_loss, lambda: _figures(network, bank, table, judged))

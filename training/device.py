@@ -1,6 +1,5 @@
 """The device that training runs on, and random numbers made there."""
 
-from collections.abc import Callable
 from typing import Any
 
 import numpy as np
@@ -10,10 +9,6 @@ from torch import Tensor
 ON_GPU = torch.cuda.is_available()
 DEVICE = torch.device("cuda" if ON_GPU else "cpu")
 torch.backends.cudnn.benchmark = True
-
-
-def compiled(function: Callable[..., Any]) -> Callable[..., Any]:
-    return torch.compile(function, dynamic=False)
 
 
 def half_precision() -> torch.autocast:

@@ -4,6 +4,7 @@ import math
 import time
 from collections.abc import Callable
 from dataclasses import dataclass
+from pathlib import Path
 
 import torch
 from torch import Tensor, nn
@@ -23,17 +24,21 @@ class Run:
     weight_decay: float = 0.05
     frozen: tuple[str, ...] = ()
 
+    @property
+    def checkpoint_path(self) -> Path:
+        return WORK / f"{self.name}.pt"
 
-def mobile_run(name: str, minutes: float, batch: int) -> Run:
-    """For a network on a pretrained MobileNet."""
-    backbone_rate = 1.2e-3 * (batch / 512) ** 0.25
-    # The first stages take 40% of a CPU's time, and have the least to learn.
-    first_stages = ("conv_stem", "bn1", "blocks.0", "blocks.1")
+
+def create_fine_tuning_run(name: str, minutes: float, batch_size: int) -> Run:
+    """For a network with a pretrained `backbone`."""
+    backbone_rate = 1e-3 * (batch_size / 512) ** 0.4
+    # The first layers take a large share of a CPU's time and need the least fine-tuning.
+    frozen_layer_count = 0 if ON_GPU else 4
     return Run(
         name,
         minutes,
-        lambda part: backbone_rate * (1 if part.startswith("backbone") else 3),
-        frozen=() if ON_GPU else tuple(f"backbone.{stage}" for stage in first_stages),
+        lambda part: backbone_rate * (1 if part.startswith("backbone") else 4),
+        frozen=tuple(f"backbone.layers.{index}" for index in range(frozen_layer_count)),
     )
 
 
@@ -55,7 +60,7 @@ def fit(
         betas=(0.9, 0.99),
         fused=True,
     )
-    path, seconds, step = WORK / f"{run.name}.pt", 0.0, 0
+    path, seconds, step = run.checkpoint_path, 0.0, 0
     if path.exists():
         saved = torch.load(path, DEVICE)
         network.load_state_dict(saved["weights"])
@@ -80,8 +85,7 @@ def fit(
             optimiser.step()
             losses.append(error.detach())
             step += 1
-            # A process's first step compiles, which is not training.
-            seconds += (time.monotonic() - began) * (len(losses) > 1)
+            seconds += time.monotonic() - began
         state = {"weights": network.state_dict(), "optimiser": optimiser.state_dict()}
         torch.save({**state, "seconds": seconds, "step": step}, path.with_suffix(".part"))
         path.with_suffix(".part").replace(path)

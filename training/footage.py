@@ -6,12 +6,12 @@ import torch
 import torch.nn.functional as F
 from torch import Tensor
 
-from device import DEVICE, chance, compiled, normal, uniform
-from networks import PIXEL_MEAN, PIXEL_SPREAD
+from device import DEVICE, chance, normal, uniform
+from networks import PIXEL_MEAN, PIXEL_SCALE
 
 
 def normalise(pixels: Tensor) -> Tensor:
-    return ((pixels - PIXEL_MEAN) / PIXEL_SPREAD).contiguous(memory_format=torch.channels_last)
+    return ((pixels - PIXEL_MEAN) / PIXEL_SCALE).contiguous(memory_format=torch.channels_last)
 
 
 def _coarsen(pixels: Tensor, factor: float, mode: str) -> Tensor:
@@ -42,7 +42,6 @@ def inside(windows: Tensor, side: int) -> Tensor:
     return (spans[:, 0, None, :] & spans[:, 1, :, None])[:, None]
 
 
-@compiled
 def occlude(pixels: Tensor) -> Tensor:
     """A patch of another picture stands for a hand, a toy or a table leg."""
     count = len(pixels)
@@ -52,7 +51,6 @@ def occlude(pixels: Tensor) -> Tensor:
     return torch.where(patches, pixels.roll(1, 0).flip(2), pixels)
 
 
-@compiled
 def relight(pixels: Tensor) -> Tensor:
     """Colour casts, haze, dim rooms and sensor noise. Black bars stay black."""
     each = (len(pixels), 1, 1, 1)
@@ -64,7 +62,7 @@ def relight(pixels: Tensor) -> Tensor:
     light = light * torch.where(
         chance(0.2, *each), uniform(0.2, 0.7, *each), uniform(0.75, 1.25, *each)
     )
-    colour = uniform(0, 1, *each)
-    noise = torch.randn_like(light) * colour + torch.randn_like(grey) * (1 - colour)
+    # The batch shares one noise pattern, because random numbers are slow to generate on a CPU.
+    noise = torch.randn_like(grey[0]).lerp(torch.randn_like(light[0]), uniform(0, 1, *each))
     light = light + noise * uniform(0, 0.06, *each) * chance(0.35, *each)
     return light.clamp(0, 1) * 255 * (grey > 0)

@@ -12,7 +12,7 @@ from networks import (
     DETECTOR_SIDE,
     DETECTOR_STRIDE,
     PIXEL_MEAN,
-    PIXEL_SPREAD,
+    PIXEL_SCALE,
     cell_centres,
 )
 from posture_net import ROW, calibrated, describe
@@ -35,7 +35,7 @@ def _sample(frame: tf.Tensor, columns: tf.Tensor, rows: tf.Tensor) -> tf.Tensor:
 
 
 def _normalise(pixels: tf.Tensor) -> tf.Tensor:
-    return (pixels - PIXEL_MEAN) * (1 / PIXEL_SPREAD)
+    return (pixels - PIXEL_MEAN) * (1 / PIXEL_SCALE)
 
 
 def _cut(frame: tf.Tensor, crop: tf.Tensor) -> tf.Tensor:
@@ -52,7 +52,7 @@ def _cut(frame: tf.Tensor, crop: tf.Tensor) -> tf.Tensor:
 
 
 def keypoint_graph(network: nn.Module, frame: tf.Tensor, crop: tf.Tensor) -> tf.Tensor:
-    _, places, logits, _ = translate(network, _normalise(_cut(frame, crop)))
+    _, places, logits = translate(network, _normalise(_cut(frame, crop)))
     return tf.concat([tf.reshape(places, [1, -1]), logits], 1)
 
 

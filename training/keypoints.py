@@ -1,56 +1,66 @@
-"""Trains the keypoint model on every pet, with a teacher's labels, if any, filling the gaps."""
+"""Trains the keypoint model on crops of labelled pets and of pet-free regions."""
 
 import torch
-import torch.nn.functional as F
 from torch import Tensor
 
 from bank import Bank
 from crops import legible, random_crops
-from device import DEVICE, ON_GPU, compiled, half_precision
-from fit import fit, mobile_run
-from networks import CROP_SIDE, TRAITS, KeypointNet, read_pose
+from device import DEVICE, half_precision
+from fit import create_fine_tuning_run, fit
+from networks import CROP_SIDE, KeypointNet, read_pose
 from pets import gather_pets
 from pose_loss import pose_figures, pose_loss
+from pretrained import CALIBRATION_IMAGE_COUNT, load_imagenet_weights
 from targets import Targets, decoys, labelled_targets
-from teacher import TAUGHT, balanced, taught_targets
 
-DECOY_SHARE = 0.17
+NEGATIVE_SHARE = 0.15
+DEGRADED_SHARE = 0.85
+# 0 keeps the postures' own frequencies, and 1 samples every posture equally often.
+CLASS_BALANCE_EXPONENT = 0.4
 
 
-def _pet_weights(bank: Bank, labelled: Targets, taught: Targets) -> Tensor:
-    """Cats and dogs get half each; rare postures and the data's own labels count for more."""
-    weights = torch.zeros_like(taught.dog)
-    readable = labelled.body[:, :-1].sum(1)
-    merit = (0.4 + 1.6 * readable + 3 * labelled.trust.mean(1)) * (1 + taught.tilted.nan_to_num())
-    merit = merit * (~taught.validation & legible(bank, taught))
-    for rows in (taught.dog == 0, taught.dog == 1):
-        wanted = balanced(taught.body[rows], 0.4).clamp(min=1) * merit[rows]
-        weights[rows] = wanted / wanted.sum() / 2
+def _compute_sampling_weights(bank: Bank, targets: Targets) -> Tensor:
+    """Cats and dogs get half each. Rare postures and pets with more labels are oversampled."""
+    has_label, has_known_posture = targets.body.sum(1), targets.body[:, :-1].sum(1)
+    weights = 0.3 + 0.4 * has_label + has_known_posture + 1.5 * targets.trust.mean(1)
+    weights *= 1 + 2 * targets.tilted.nan_to_num()
+    # The frames of one clip are near duplicates.
+    weights *= torch.where(targets.from_clip, 0.6, 1)
+    weights *= ~targets.validation & legible(bank, targets)
+    for is_species in (targets.dog == 0, targets.dog == 1):
+        postures = targets.body[is_species]
+        counts = postures.sum(0) + 1
+        class_weights = postures @ (counts.max() / counts) ** CLASS_BALANCE_EXPONENT
+        weights[is_species] *= class_weights.clamp(min=1)
+        weights[is_species] /= 2 * weights[is_species].sum()
     return weights
 
 
-def train_keypoints(bank: Bank, minutes: float, batch: int) -> None:
+def train_keypoints(bank: Bank, minutes: float, batch_size: int) -> None:
     pets = gather_pets(bank.pictures)
-    labelled = labelled_targets(bank, pets)
-    untaught = labelled, torch.zeros(len(pets), TRAITS, device=DEVICE)
-    taught, traits = taught_targets(pets, labelled) if TAUGHT.exists() else untaught
-    empty, lure = decoys(bank, pets)
-    lure = lure * ~empty.validation
-    targets, traits = taught + empty, F.pad(traits, (0, 0, 0, len(empty)))
+    positives = labelled_targets(bank, pets)
+    negatives, negative_weights = decoys(bank, pets)
+    negative_weights *= ~negatives.validation
+    targets = positives + negatives
     weights = torch.cat(
-        [_pet_weights(bank, labelled, taught) * (1 - DECOY_SHARE), lure / lure.sum() * DECOY_SHARE]
+        [
+            _compute_sampling_weights(bank, positives) * (1 - NEGATIVE_SHARE),
+            negative_weights / negative_weights.sum() * NEGATIVE_SHARE,
+        ]
     )
-    network = KeypointNet(pretrained=True).to(DEVICE)
-    forward = compiled(network) if ON_GPU else network
+    network = KeypointNet().to(DEVICE)
 
-    def loss() -> Tensor:
-        rows = weights.multinomial(batch, True)
-        crops, wanted = random_crops(bank, targets[rows], CROP_SIDE, 0.85)
+    def sample_crops(count: int) -> tuple[Tensor, Targets]:
+        rows = weights.multinomial(count, True)
+        return random_crops(bank, targets[rows], CROP_SIDE, DEGRADED_SHARE)
+
+    def compute_loss() -> Tensor:
+        crops, expected = sample_crops(batch_size)
         with half_precision():
-            outputs = forward(crops)
-        pose = read_pose(outputs)
-        unlike = (network.traits(pose.summary) - traits[rows]).square().mean(1)
-        return pose_loss(pose, wanted) + 3 * (unlike * traits[rows].any(1)).mean()
+            outputs = network(crops)
+        return pose_loss(read_pose(outputs), expected)
 
-    run = mobile_run("keypoints", minutes, batch)
-    fit(run, network, loss, lambda: pose_figures(network, bank, labelled, CROP_SIDE))
+    run = create_fine_tuning_run("keypoints", minutes, batch_size)
+    if not run.checkpoint_path.exists():
+        load_imagenet_weights(network.backbone, sample_crops(CALIBRATION_IMAGE_COUNT)[0])
+    fit(run, network, compute_loss, lambda: pose_figures(network, bank, positives, CROP_SIDE))

@@ -67,7 +67,7 @@ def photo_windows(clips: Lender) -> list[Window]:
     network = load_weights(KeypointNet(), "keypoints").to(DEVICE).eval()
     outputs = []
     for chunk in torch.arange(len(pets), device=DEVICE).tensor_split(len(pets) // 64):
-        _, places, logits, _ = network(plain_crops(bank, targets[chunk], CROP_SIDE)[0])
+        _, places, logits = network(plain_crops(bank, targets[chunk], CROP_SIDE)[0])
         outputs.append(torch.cat([places.flatten(1), logits], 1).cpu().numpy())
     windows = []
     for pet, row in zip(pets, np.concatenate(outputs), strict=True):

@@ -1,22 +1,23 @@
-"""The detector, the keypoint model and its teacher."""
+"""The detector and keypoint networks."""
 
 from typing import NamedTuple
 
-import timm
 import torch
 from torch import Tensor, nn
 
+from backbone import COARSE_CHANNELS, FINE_CHANNELS, MIDDLE_CHANNELS, Backbone
 from names import BODY_POSTURES, HEAD_POINTS, KEYPOINTS
 
 DETECTOR_SIDE = 224
 DETECTOR_STRIDE = 16
 CROP_SIDE = 160
-TEACHER_SIDE = 224
 POINTS = len(KEYPOINTS)
-# The main axes of what the teacher sees. Matching them teaches far more than a class can.
-TRAITS = 48
-PIXEL_MEAN = 114.0
-PIXEL_SPREAD = 58.0
+# MobileNetV2 takes pixel values from -1 to 1.
+PIXEL_MEAN = 127.5
+PIXEL_SCALE = 127.5
+# Expansion ratio of each backbone stage. Below MobileNetV2's 6, channels are pruned for speed.
+KEYPOINT_EXPANSION_RATIOS = (1, 3, 3, 4, 4, 5, 5)
+DETECTOR_EXPANSION_RATIOS = (1, 2, 3, 3, 4, 4, 4)
 # A heatmap's outermost cells stand for places past the crop, so that a box can outgrow it.
 HEATMAP_REACH = 1.1
 
@@ -31,16 +32,15 @@ class Pose(NamedTuple):
     dog: Tensor
     tilted: Tensor
     body: Tensor
-    summary: Tensor  # the features that those judgements are made from
 
 
 POSE_LOGITS = [POINTS, 1, 1, 1, len(BODY_POSTURES)]
 
 
 def read_pose(outputs: tuple[Tensor, ...]) -> Pose:
-    heatmaps, places, logits, summary = (output.float() for output in outputs)
+    heatmaps, places, logits = (output.float() for output in outputs)
     visible, present, dog, tilted, body = logits.split(POSE_LOGITS, 1)
-    return Pose(heatmaps, places, visible, present[:, 0], dog[:, 0], tilted[:, 0], body, summary)
+    return Pose(heatmaps, places, visible, present[:, 0], dog[:, 0], tilted[:, 0], body)
 
 
 def cell_centres(side: int) -> Tensor:
@@ -103,65 +103,35 @@ class PoseHead(nn.Module):
         heatmaps = self.heatmaps(features)
         places = self.places(heatmaps)
         logits = self.judge(self.look(summary) + self.shape(places.detach()))
-        return heatmaps, places, logits, summary
+        return heatmaps, places, logits
 
 
 class KeypointNet(nn.Module):
-    def __init__(self, pretrained: bool = False) -> None:
+    def __init__(self) -> None:
         super().__init__()
-        self.backbone = timm.create_model(
-            "mobilenetv3_large_100.ra_in1k",
-            pretrained,
-            features_only=True,
-            out_indices=(2, 3, 4),
-            drop_path_rate=0.1,
-        )
-        self.middle = Merge(960, 112, 96)
-        self.fine = Merge(96, 40, 48)
+        self.backbone = Backbone(KEYPOINT_EXPANSION_RATIOS)
+        self.middle = Merge(COARSE_CHANNELS, MIDDLE_CHANNELS, 96)
+        self.fine = Merge(96, FINE_CHANNELS, 48)
         self.pool = nn.Sequential(nn.AdaptiveAvgPool2d(1), nn.Flatten())
-        self.head = PoseHead(48, CROP_SIDE // 8, 960)
-        self.traits = nn.Sequential(nn.Linear(960, 512), nn.ReLU(), nn.Linear(512, TRAITS))
+        self.head = PoseHead(48, CROP_SIDE // 8, COARSE_CHANNELS)
 
     def forward(self, crops: Tensor) -> tuple[Tensor, ...]:
         fine, middle, coarse = self.backbone(crops)
         return self.head(self.fine(self.middle(coarse, middle), fine), self.pool(coarse))
 
 
-class Teacher(nn.Module):
-    def __init__(self, pretrained: bool = False) -> None:
-        super().__init__()
-        self.backbone = timm.create_model(
-            "vit_base_patch14_dinov2.lvd142m", pretrained, img_size=TEACHER_SIDE, drop_path_rate=0.1
-        )
-        self.neck = nn.Sequential(
-            nn.ConvTranspose2d(768, 192, 4, 2, 1), nn.BatchNorm2d(192), nn.ReLU()
-        )
-        self.head = PoseHead(192, 32, 2 * 768)
-
-    def forward(self, crops: Tensor) -> tuple[Tensor, ...]:
-        tokens = self.backbone.forward_features(crops)  # type: ignore[operator]
-        patches = tokens[:, 1:]
-        features = self.neck(patches.unflatten(1, (16, 16)).permute(0, 3, 1, 2))
-        return self.head(features, torch.cat([tokens[:, 0], patches.mean(1)], 1))
-
-
 class Detector(nn.Module):
     """For each cell: a pet logit, a dog logit, and the log distance to each of a box's sides."""
 
-    def __init__(self, pretrained: bool = False) -> None:
+    def __init__(self) -> None:
         super().__init__()
-        self.backbone = timm.create_model(
-            "mobilenetv4_conv_small.e2400_r224_in1k",
-            pretrained,
-            features_only=True,
-            out_indices=(3, 4),
-        )
-        self.merge = Merge(960, 96, 96)
+        self.backbone = Backbone(DETECTOR_EXPANSION_RATIOS)
+        self.merge = Merge(COARSE_CHANNELS, MIDDLE_CHANNELS, 96)
         cells = nn.Conv2d(96, 6, 1)
         nn.init.normal_(cells.weight, std=0.01)
         cells.bias = nn.Parameter(torch.tensor([-4.0, 0, -1, -1, -1, -1]))
         self.head = nn.Sequential(_separable(96, 96), cells)
 
     def forward(self, frames: Tensor) -> Tensor:
-        middle, coarse = self.backbone(frames)
+        _, middle, coarse = self.backbone(frames)
         return self.head(self.merge(coarse, middle))

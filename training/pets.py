@@ -1,17 +1,19 @@
-"""Joins what the data sets and DETR say of a picture into one record a pet."""
+"""Merges a picture's data set labels and model-labelled box into one record per pet."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 
+from box_labels import read_box_labels
 from catalogue import Mark, Picture
-from find_boxes import read_found
 
 Corners = Sequence[float]
+
+MIN_DETECTION_SCORE = 0.5
 
 
 @dataclass
 class Pet(Mark):
-    """`name` is the picture's key and the pet's place in it."""
+    """`name` is the picture's key and the pet's index in it."""
 
     name: str = ""
     picture: int = 0
@@ -31,22 +33,15 @@ def _overlap(a: Corners, b: Corners) -> float:
     return shared / (area(a) + area(b) - shared + 1e-9)
 
 
-def _is_new(box: Corners, pets: list[Pet]) -> bool:
-    return all(shared_area(box, pet.box) < 0.6 * min(area(box), area(pet.box)) for pet in pets)
-
-
-def _boxed_pets(picture: Picture, found: list[list[float]]) -> list[Pet]:
+def _create_pets(picture: Picture, detection: list[float]) -> list[Pet]:
     pets: list[Pet] = []
-    for mark in picture.marks:
+    # The boxes of our own labels are approximate, and only identify the labelled pet.
+    for mark in (mark for mark in picture.marks if mark.source != "own"):
         if mark.box and area(mark.box) and all(_overlap(mark.box, p.box) < 0.5 for p in pets):
             pets.append(Pet(mark.source, mark.species, box=mark.box))
-    known = picture.marks[0]
-    for *box, cat, dog, animal, _ in found:
-        # A picture known to hold a pet needs only a weak sighting of an animal.
-        sure = cat + dog > 0.9 or (not pets and cat + dog + animal > 0.5)
-        if sure and area(box) and _is_new(box, pets):
-            seen = "cat" if cat > dog else "dog"
-            pets.append(Pet(known.source, seen if pets else known.species, box=box))
+    *box, score = detection
+    if not pets and score > MIN_DETECTION_SCORE and area(box):
+        pets.append(Pet(picture.marks[0].source, picture.marks[0].species, box=box))
     return pets
 
 
@@ -58,11 +53,9 @@ def _fit(mark: Mark, pet: Pet) -> tuple[float, ...]:
     return held, pet.species == mark.species, area(pet.box)
 
 
-def pets_in(picture: Picture, found: list[list[float]]) -> list[Pet]:
-    pets = _boxed_pets(picture, found) if picture.marks else []
-    seen = {cat > dog for *_, cat, dog, _, _ in found if max(cat, dog) > 0.9}
-    # With a cat and a dog in view, and no box to tell whose the label is, the picture is no use.
-    if not pets or (len(seen) > 1 and not any(mark.box for mark in picture.marks)):
+def list_pets(picture: Picture, detection: list[float]) -> list[Pet]:
+    pets = _create_pets(picture, detection) if picture.marks else []
+    if not pets:
         return []
     for mark in picture.marks:
         fits = [_fit(mark, pet) for pet in pets]
@@ -74,10 +67,10 @@ def pets_in(picture: Picture, found: list[list[float]]) -> list[Pet]:
 
 
 def gather_pets(pictures: list[Picture]) -> list[Pet]:
-    found = read_found()
+    box_labels = read_box_labels()
     pets = []
-    for index, picture in enumerate(pictures):
-        for place, pet in enumerate(pets_in(picture, found[picture.key].tolist())):
-            pet.name, pet.picture = f"{picture.key}#{place}", index
+    for picture_index, picture in enumerate(pictures):
+        for pet_index, pet in enumerate(list_pets(picture, box_labels[picture.key].tolist())):
+            pet.name, pet.picture = f"{picture.key}#{pet_index}", picture_index
             pets.append(pet)
     return pets

@@ -7,7 +7,7 @@ from torch import Tensor, nn
 from bank import Bank
 from crops import plain_crops
 from device import DEVICE, half_precision
-from names import BODY_POSTURES, MIRRORED_KEYPOINTS, SPECIES
+from names import BODY_POSTURES, SPECIES
 from networks import HEATMAP_REACH, POINTS, Pose, read_pose
 from targets import Targets
 
@@ -32,7 +32,8 @@ def pose_loss(pose: Pose, targets: Targets) -> Tensor:
     across, down = (-(((steps - places[..., None]) / HEATMAP_SPREAD) ** 2) / 2).softmax(3).unbind(2)
     wanted = (down[..., None] * across[..., None, :]).flatten(2)
     spread = F.kl_div(pose.heatmaps.flatten(2).log_softmax(2), wanted, reduction="none").sum(2)
-    body = -(targets.body * pose.body.log_softmax(1)).sum(1)
+    # Any mix of a label's accepted postures is correct.
+    body = -((targets.body * pose.body.softmax(1)).sum(1) + 1e-4).log()
     return (
         _mean(spread + 4 * (pose.places - places).abs().sum(2), trust)
         + _mean(body, targets.body.sum(1) > 0) * 1.5
@@ -44,27 +45,22 @@ def pose_loss(pose: Pose, targets: Targets) -> Tensor:
 
 
 @torch.no_grad()
-def predict(
-    network: nn.Module, bank: Bank, targets: Targets, side: int, mirror: bool = False
-) -> Pose:
-    """The network's answers on plain crops, with the keypoints in the picture's own places."""
+def _predict_poses(network: nn.Module, bank: Bank, targets: Targets, side: int) -> Pose:
+    """Runs `network` on unaugmented crops. The keypoints are in picture coordinates."""
     network.eval()
-    order = MIRRORED_KEYPOINTS if mirror else list(range(POINTS))
     poses = []
-    for rows in torch.arange(len(targets), device=DEVICE).split(256):
+    for rows in torch.arange(len(targets), device=DEVICE).split(32):
         crops, scale, shift = plain_crops(bank, targets[rows], side)
         with half_precision():
-            pose = read_pose(network(crops.flip(3) if mirror else crops))
-        places = pose.places[:, order] * scale * scale.new_tensor([-1 if mirror else 1, 1]) + shift
-        poses.append(
-            pose._replace(heatmaps=torch.empty(0), places=places, visible=pose.visible[:, order])
-        )
+            pose = read_pose(network(crops))
+        keypoints = pose.places[:, :POINTS] * scale + shift
+        poses.append(pose._replace(heatmaps=torch.empty(0), places=keypoints))
     return Pose(*(torch.cat(column) for column in zip(*poses, strict=True)))
 
 
 def pose_figures(network: nn.Module, bank: Bank, targets: Targets, side: int) -> dict[str, float]:
     targets = targets[targets.validation]
-    pose = predict(network, bank, targets, side)
+    pose = _predict_poses(network, bank, targets, side)
     size = bank.size_of(targets.picture)
     longer = ((targets.box[:, 2:] - targets.box[:, :2]) * size).amax(1, keepdim=True)
     close = ((pose.places - targets.points) * size[:, None]).norm(dim=2) < longer / 10

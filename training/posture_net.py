@@ -6,7 +6,7 @@ import numpy as np
 import torch
 from torch import Tensor, nn
 
-from names import BODY_POSTURES, HEAD_POINTS, POSTURES, WINDOW_ROWS
+from names import BODY_POSTURES, HEAD_POINTS, KEYPOINTS, POSTURES, WINDOW_ROWS
 from networks import POINTS, POSE_LOGITS
 
 # Where each part of a row starts: places in pixels, then logits.
@@ -15,11 +15,13 @@ VISIBLE_AT = CORNERS_AT + 4
 DOG_AT = VISIBLE_AT + POINTS + 1
 BODY_AT = DOG_AT + 2
 ROW = VISIBLE_AT + sum(POSE_LOGITS)
+THROAT = KEYPOINTS.index("throat")
+FORELEGS = slice(KEYPOINTS.index("left_front_upper"), KEYPOINTS.index("left_back_upper"))
 EVIDENCE = len(BODY_POSTURES) + 2
 # Training adds noise that real windows lack, so the exported logits are scaled up by this.
-SHARPNESS = 3.0
+LOGIT_SCALE = 5.0
 # Added to the logits, as chosen on validation.
-LEANINGS = {"getting_up": 1.0, "head_tilt": 0.5, "unknown": -0.7}
+LOGIT_BIASES = {"getting_up": 0.7, "unknown": -0.7}
 
 
 def describe(window: Any, ops: Any) -> tuple[Any, Any, Any]:
@@ -40,6 +42,9 @@ def describe(window: Any, ops: Any) -> tuple[Any, Any, Any]:
     hints = ops.mean(ops.tanh(window[:, :, DOG_AT:BODY_AT] / 5), axis=1)
     evidence = ops.concatenate([body + 3, hints[:, :1], hints[:, 1:] * 5 + 2], 1)
 
+    def direction(line: Any) -> Any:
+        return line / ops.sqrt(ops.sum(line * line, axis=1, keepdims=True) + 1e-3)
+
     def change(values: Any) -> Any:
         return ops.mean(values[:, -2:], axis=1) - ops.mean(values[:, :2], axis=1)
 
@@ -59,10 +64,13 @@ def describe(window: Any, ops: Any) -> tuple[Any, Any, Any]:
         change(odds / ops.sum(odds, axis=2, keepdims=True)) * 2,
     ]
     still = ops.mean(shape, axis=1)
-    across = still[:, 1] + still[:, 3] - still[:, 2] - still[:, 4]
-    level = ops.abs(across) / ops.sqrt(ops.sum(across * across, axis=1, keepdims=True) + 1e-3)
-    # Given the whole skeleton's shape, the model learned to recognise the training clips.
-    face = ops.concatenate([seen[:, :HEAD_POINTS], level * 4 - 2], 1)
+    across = direction(still[:, 1] + still[:, 3] - still[:, 2] - still[:, 4])
+    down = direction(ops.mean(still[:, FORELEGS], axis=1) - still[:, THROAT])
+    # A tilt is the head's roll against the chest; a rolled phone turns both alike.
+    roll = ops.sum(across * down, axis=1, keepdims=True)
+    angles = ops.abs(ops.concatenate([across, down, roll], 1)) * 4 - 2
+    # Given the whole skeleton's shape, the model learns to recognise the training clips.
+    face = ops.concatenate([seen[:, :HEAD_POINTS], angles], 1)
     return evidence, face, ops.concatenate(motion, 1)
 
 
@@ -93,4 +101,4 @@ class PostureNet(nn.Module):
 
 
 def calibrated(logits: Any) -> Any:
-    return (logits + np.array([LEANINGS.get(name, 0) for name in POSTURES], "f4")) * SHARPNESS
+    return (logits + np.array([LOGIT_BIASES.get(name, 0) for name in POSTURES], "f4")) * LOGIT_SCALE

@@ -8,13 +8,13 @@ import torch
 from torch import Tensor
 
 from bank import Bank
+from box_labels import read_box_labels
 from device import DEVICE, floats
-from find_boxes import read_found
 from names import BODY_POSTURES, KEYPOINTS
 from pets import Pet, area, shared_area
 
-# How much of a label goes to its other right answers.
-ALSO_SHARE = 0.25
+# Weight of a label's `also` postures, relative to its primary posture.
+ALTERNATIVE_LABEL_WEIGHT = 0.4
 SMALLEST_BACKGROUND_PIXELS = 64
 
 
@@ -62,8 +62,10 @@ def labelled_targets(bank: Bank, pets: list[Pet]) -> Targets:
         if pet.source == "clips" and "unknown" in pet.postures:
             continue
         if answers := [BODY_POSTURES.index(p) for p in pet.postures if p in BODY_POSTURES]:
-            body[row, answers] = ALSO_SHARE / max(len(answers) - 1, 1)
-            body[row, answers[0]] = 1 - ALSO_SHARE * (len(answers) > 1)
+            # Our own labels list standing and walking without ranking them.
+            body[row, answers] = 1 if pet.source == "own" else ALTERNATIVE_LABEL_WEIGHT
+            body[row, answers[0]] = 1
+            body[row] /= body[row].sum()
         # Our own labels mostly went unchecked for a tilt, so only a tilt that they name counts.
         if "head_tilt" in pet.postures or (pet.postures and pet.source != "own"):
             tilted[row] = (
@@ -93,7 +95,7 @@ def _random_square(width: float, height: float) -> list[float]:
 
 def decoys(bank: Bank, pets: list[Pet]) -> tuple[Targets, Tensor]:
     """Crops with no pet, and how often to show each: lookalikes most, bare rooms too."""
-    found = read_found()
+    box_labels = read_box_labels()
     taken: dict[int, list[Pet]] = {}
     for pet in pets:
         taken.setdefault(pet.picture, []).append(pet)
@@ -101,9 +103,9 @@ def decoys(bank: Bank, pets: list[Pet]) -> tuple[Targets, Tensor]:
     for index, (picture, size) in enumerate(zip(bank.pictures, bank.sizes.tolist(), strict=True)):
         if not picture.marks:
             chosen += [(index, _random_square(*size), 0.4) for _ in range(2)]
-            for *box, cat, dog, animal, _ in found[picture.key].tolist():
-                if area(box) > 0.02:
-                    chosen.append((index, box, 0.4 + 2 * (cat + dog + animal)))
+            *box, score = box_labels[picture.key].tolist()
+            if area(box) > 0.02:
+                chosen.append((index, box, 0.4 + 2 * score))
         elif index in taken:
             for box in (_random_square(*size) for _ in range(3)):
                 if not any(shared_area(box, pet.box) for pet in taken[index]):

@@ -8,7 +8,6 @@ from typing import Any
 
 import tensorflow as tf
 import torch
-from timm.layers import BatchNormAct2d
 from torch import fx, nn
 
 from networks import SoftArgmax
@@ -16,8 +15,7 @@ from networks import SoftArgmax
 
 class _Tracer(fx.Tracer):
     def is_leaf_module(self, module: nn.Module, name: str) -> bool:
-        ours = isinstance(module, BatchNormAct2d | SoftArgmax)
-        return ours or super().is_leaf_module(module, name)
+        return isinstance(module, SoftArgmax) or super().is_leaf_module(module, name)
 
 
 def _array(tensor: torch.Tensor) -> Any:
@@ -42,16 +40,13 @@ def _layer(module: Any, x: tf.Tensor) -> tf.Tensor:
             return _convolve(module, x)
         case nn.BatchNorm2d(running_mean=torch.Tensor() as mean, running_var=torch.Tensor() as var):
             scale = module.weight / (var + module.eps).sqrt()
-            x = x * _array(scale) + _array(module.bias - mean * scale)
-            return _layer(module.act, x) if isinstance(module, BatchNormAct2d) else x
+            return x * _array(scale) + _array(module.bias - mean * scale)
         case nn.Linear():
             return tf.matmul(x, _array(module.weight.T)) + _array(module.bias)
         case nn.ReLU():
             return tf.nn.relu(x)
-        case nn.Hardswish():
-            return x * tf.nn.relu6(x + 3) * (1 / 6)
-        case nn.Hardsigmoid():
-            return tf.nn.relu6(x + 3) * (1 / 6)
+        case nn.ReLU6():
+            return tf.nn.relu6(x)
         case nn.Upsample():
             return tf.image.resize(x, [x.shape[1] * 2, x.shape[2] * 2])
         case nn.AdaptiveAvgPool2d():
@@ -73,8 +68,6 @@ class _Replay(fx.Interpreter):
     def call_method(self, target: Any, args: Any, kwargs: Any) -> tf.Tensor:
         if target == "detach":
             return args[0]
-        if target == "mean" and args[1] == (2, 3):
-            return tf.reduce_mean(args[0], [1, 2], keepdims=kwargs["keepdim"])
         raise NotImplementedError(f"No TensorFlow form for .{target}()")
 
 

@@ -47,7 +47,7 @@ def test_keypoints_match_on_a_crop_that_leaves_the_frame(frame):
     side = 2 * CROP_SIDE
     crop = normalise(F.avg_pool2d(F.pad(frame, (60, 0))[..., 200 : 200 + side, :side], 2))
     network, run = exported("keypoints", crop)
-    _, places, logits, _ = network(crop)
+    _, places, logits = network(crop)
     output = run(as_bytes(frame), np.float32([CROP_SIDE - 60, 200 + CROP_SIDE, side]))
     np.testing.assert_allclose(output, torch.cat([places.flatten(1), logits], 1), atol=0.01)
 

@@ -6,8 +6,13 @@ import type { Observation } from './observe';
 const PRESENCE_WEIGHT = 0.6;
 const DETECTOR_WEIGHT = 0.4;
 const DOUBT = 1.1;
-/** A pet that was just here probably still is, however it turns or blurs. */
-const TRACKED_CREDIT = 2.7;
+/**
+ * A track's prior keeps it alive through blurred or occluded frames. It grows only with logits above
+ * `CONFIDENT_LOGIT`, so that one false positive does not sustain a track.
+ */
+const MAX_PRIOR_LOGIT = 3;
+const CONFIDENT_LOGIT = 1.3;
+const PRIOR_GROWTH_RATE = 0.25;
 /** What a detector that sees nothing here counts as. */
 const UNSEEN_LOGIT = -1.5;
 /** One frame, however sure, can say no more than this. */
@@ -33,13 +38,14 @@ export class Belief {
   private petLogit: number;
   private detectorLogit: number;
   private dogVotes: number;
+  private priorLogit: number;
 
   /** `earlier` is the belief in a pet that was lost a moment ago, which this may be again. */
   constructor(detection: Detection, observation: Observation, earlier?: Belief) {
     this.t = observation.t;
     this.detectorLogit = detection.petLogit;
-    const credit = earlier ? TRACKED_CREDIT / 2 : 0;
-    this.petLogit = bounded(pooled(observation, detection.petLogit) + credit);
+    this.priorLogit = (earlier?.priorLogit ?? 0) / 2;
+    this.petLogit = bounded(pooled(observation, detection.petLogit) + this.priorLogit);
     this.dogVotes = bounded(observation.dogLogit) + bounded(detection.dogLogit) * 0.4;
     this.dogVotes += earlier?.dogVotes ?? 0;
   }
@@ -59,7 +65,10 @@ export class Belief {
   addObservation(observation: Observation): void {
     const elapsedMs = observation.t - this.t;
     this.t = observation.t;
-    const logit = bounded(pooled(observation, this.detectorLogit) + TRACKED_CREDIT);
+    const frameLogit = pooled(observation, this.detectorLogit);
+    const priorGrowth = Math.max(frameLogit - CONFIDENT_LOGIT, 0) * PRIOR_GROWTH_RATE;
+    this.priorLogit = Math.min(this.priorLogit + priorGrowth, MAX_PRIOR_LOGIT);
+    const logit = bounded(frameLogit + this.priorLogit);
     this.petLogit = logit + (this.petLogit - logit) * Math.exp(-elapsedMs / PRESENCE_MEMORY_MS);
     this.dogVotes *= Math.exp(-elapsedMs / SPECIES_MEMORY_MS);
     this.dogVotes += bounded(observation.dogLogit) * sigmoid(observation.presenceLogit);
