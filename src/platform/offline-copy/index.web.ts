@@ -15,11 +15,15 @@ function updateUnlessHeld(): void {
   ownWorker ??= controller;
   if (holds > 0) return;
   if (controller !== ownWorker) return location.reload();
-  void navigator.locks.request(HOLD, { ifAvailable: true }, async (lock) => {
-    if (!lock) return;
-    const registration = await navigator.serviceWorker.getRegistration();
-    registration?.waiting?.postMessage({ type: 'SKIP_WAITING' });
-  });
+  void activateWaitingWorker();
+}
+
+async function activateWaitingWorker(): Promise<void> {
+  const registration = await navigator.serviceWorker.getRegistration();
+  // Acquiring the lock instead would make a concurrent call of this function look like a hold.
+  const { held = [] } = await navigator.locks.query();
+  if (held.some(({ name }) => name === HOLD)) return;
+  registration?.waiting?.postMessage({ type: 'SKIP_WAITING' });
 }
 
 async function fetchNewestVersion(): Promise<void> {
