@@ -1,5 +1,7 @@
 """Copies a backbone into one with fewer hidden channels, keeping its outputs close."""
 
+from typing import TypeGuard
+
 import torch
 from torch import Tensor, nn
 from torchvision.models.mobilenetv2 import InvertedResidual
@@ -34,6 +36,10 @@ def fit_channel_subset(inputs: Tensor, targets: Tensor, count: int) -> tuple[Ten
     return mask, weights[mask].float()
 
 
+def _has_expansion(layer: nn.Module) -> TypeGuard[InvertedResidual]:
+    return isinstance(layer, InvertedResidual) and len(layer.conv) == 4
+
+
 def _prune_block(
     source: nn.Sequential, target: nn.Sequential, inputs: Tensor, expected: Tensor
 ) -> None:
@@ -54,8 +60,7 @@ def copy_pruned_weights(source: Backbone, target: Backbone, images: Tensor) -> N
     expected = features = images
     for original, pruned in zip(source.eval().layers, target.eval().layers, strict=True):
         expected = original(expected)
-        has_expansion = isinstance(pruned, InvertedResidual) and len(pruned.conv) == 4
-        if has_expansion:
+        if _has_expansion(original) and _has_expansion(pruned):
             # Fitting to the source's outputs also corrects the error of the earlier blocks.
             residual = expected - features if pruned.use_res_connect else expected
             _prune_block(original.conv, pruned.conv, features, residual)
