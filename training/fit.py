@@ -64,8 +64,10 @@ def fit(
     if path.exists():
         saved = torch.load(path, DEVICE)
         network.load_state_dict(saved["weights"])
-        optimiser.load_state_dict(saved["optimiser"])
-        seconds, step = saved["seconds"], saved["step"]
+        # A checkpoint with weights alone starts a new schedule.
+        if "optimiser" in saved:
+            optimiser.load_state_dict(saved["optimiser"])
+            seconds, step = saved["seconds"], saved["step"]
     torch.manual_seed(step)
     total = run.minutes * 60
     while seconds < total:

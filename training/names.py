@@ -10,6 +10,7 @@ Array: TypeAlias = NDArray[Any]
 TRAINING = Path(__file__).resolve().parent
 WORK = TRAINING / "work"
 LABELS = TRAINING / "labels"
+SHIPPED_WEIGHTS_DIRECTORY = TRAINING / "weights"
 MODELS = TRAINING.parent / "assets" / "models"
 DATA = TRAINING.parent.parent / "shared" / "data"
 
