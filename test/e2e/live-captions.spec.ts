@@ -41,7 +41,8 @@ function drawnOut(clip: string, [start, rising, risen, end]: number[]) {
 const RISES = [
   {
     who: 'a kelpie',
-    camera: drawnOut('dog-kelpie-down-sit-stand', [5.8, 7.05, 7.4, 8.7]),
+    // The sit is labelled from 5.8 s, where the dog is half risen and the model reads lying.
+    camera: drawnOut('dog-kelpie-down-sit-stand', [6.1, 7.05, 7.4, 8.7]),
     cameraSize: LANDSCAPE,
     species: 'dog',
     postures: ['sitting', 'standing'],
