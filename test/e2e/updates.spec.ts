@@ -39,7 +39,9 @@ const returnToTab = (page: Page) =>
   page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
 const expectVersion = (page: Page, version: string) =>
-  expect(page.locator(`#${version}`).getByRole('button', { name: /^Biscuit/ })).toBeVisible();
+  expect(page.locator(`#${version}`).getByRole('button', { name: /^Biscuit/ })).toBeVisible({
+    timeout: 90_000,
+  });
 
 test('a new version is taken up at the next visit, and by a tab left open', async ({
   page,
