@@ -38,10 +38,11 @@ export async function record(limitMs: number, cameraClosed: AbortSignal): Promis
 
   try {
     cameraClosed.throwIfAborted();
+    // The first frame is captured here, before the recorder has started.
+    const startT = performance.now();
     stream.addTrack(filmVideo(signal));
     const recorder = new MediaRecorder(stream, { videoBitsPerSecond: VIDEO_BITS_PER_SECOND });
     recorder.start();
-    const startT = performance.now();
 
     const stop = (): void => recorder.stop();
     const limit = setTimeout(stop, limitMs);
