@@ -8,8 +8,8 @@ from box_labels import read_box_labels, write_box_labels
 from detector import compute_ious, decode_grid
 from device import DEVICE, half_precision
 from fit import load_weights
-from footage import normalise
-from networks import DETECTOR_SIDE, Detector
+from networks import Detector
+from scenes import letterbox_pictures
 
 BATCH_SIZE = 64
 SECOND_PET_SCORE = 0.5
@@ -17,9 +17,7 @@ SECOND_PET_SCORE = 0.5
 
 def _detect_single_pets(network: nn.Module, bank: Bank, pictures: Tensor) -> Tensor:
     """Returns a box label for each picture. Its score is 0 if the picture shows several pets."""
-    sizes = bank.size_of(pictures)
-    longer_sides = sizes.amax(1, keepdim=True)
-    frames = normalise(bank.cut_upright(pictures, sizes / 2, longer_sides / 2, DETECTOR_SIDE))
+    frames, relative_sizes = letterbox_pictures(bank, pictures)
     with half_precision():
         logits, _, boxes = decode_grid(network(frames))
     scores = logits.sigmoid()
@@ -27,7 +25,7 @@ def _detect_single_pets(network: nn.Module, bank: Bank, pictures: Tensor) -> Ten
     best_boxes = boxes.take_along_dim(best_cells[..., None], 1)
     ious, _ = compute_ious(best_boxes, boxes)
     has_second_pet = ((ious < 0.2) & (scores > SECOND_PET_SCORE)).any(1, keepdim=True)
-    corners = best_boxes[:, 0] * (longer_sides / sizes).repeat(1, 2) / 2 + 0.5
+    corners = best_boxes[:, 0] / relative_sizes.repeat(1, 2) / 2 + 0.5
     return torch.cat([corners.clamp(0, 1), best_scores * ~has_second_pet], 1)
 
 

@@ -42,7 +42,7 @@ def describe(window: Any, ops: Any) -> tuple[Any, Any, Any]:
     hints = ops.mean(ops.tanh(window[:, :, DOG_AT:BODY_AT] / 5), axis=1)
     evidence = ops.concatenate([body + 3, hints[:, :1], hints[:, 1:] * 5 + 2], 1)
 
-    def direction(line: Any) -> Any:
+    def normalise_vector(line: Any) -> Any:
         return line / ops.sqrt(ops.sum(line * line, axis=1, keepdims=True) + 1e-3)
 
     def change(values: Any) -> Any:
@@ -64,8 +64,8 @@ def describe(window: Any, ops: Any) -> tuple[Any, Any, Any]:
         change(odds / ops.sum(odds, axis=2, keepdims=True)) * 2,
     ]
     still = ops.mean(shape, axis=1)
-    across = direction(still[:, 1] + still[:, 3] - still[:, 2] - still[:, 4])
-    down = direction(ops.mean(still[:, FORELEGS], axis=1) - still[:, THROAT])
+    across = normalise_vector(still[:, 1] + still[:, 3] - still[:, 2] - still[:, 4])
+    down = normalise_vector(ops.mean(still[:, FORELEGS], axis=1) - still[:, THROAT])
     # A tilt is the head's roll against the chest; a rolled phone turns both alike.
     roll = ops.sum(across * down, axis=1, keepdims=True)
     angles = ops.abs(ops.concatenate([across, down, roll], 1)) * 4 - 2

@@ -34,12 +34,19 @@ def pets_by_picture(bank: Bank, pets: list[Pet]) -> Tensor:
     return floats(table)
 
 
+def letterbox_pictures(bank: Bank, pictures: Tensor) -> tuple[Tensor, Tensor]:
+    """Returns detector inputs, and each picture's width and height as fractions of its frame."""
+    sizes = bank.size_of(pictures)
+    longer_sides = sizes.amax(1, keepdim=True)
+    frames = bank.cut_upright(pictures, sizes / 2, longer_sides / 2, DETECTOR_SIDE)
+    return normalise(frames), sizes / longer_sides
+
+
 def plain_scenes(bank: Bank, table: Tensor, pictures: Tensor) -> Scenes:
-    size, rows = bank.size_of(pictures), table[pictures]
-    longer = size.amax(1, keepdim=True)
-    frames = bank.cut_upright(pictures, size / 2, longer / 2, DETECTOR_SIDE)
-    boxes = (rows[..., :4] * 2 - 1) * (size / longer).repeat(1, 2)[:, None]
-    return Scenes(normalise(frames), boxes, rows[..., 4], rows[..., 5])
+    frames, relative_sizes = letterbox_pictures(bank, pictures)
+    rows = table[pictures]
+    boxes = (rows[..., :4] * 2 - 1) * relative_sizes.repeat(1, 2)[:, None]
+    return Scenes(frames, boxes, rows[..., 4], rows[..., 5])
 
 
 def random_scenes(bank: Bank, table: Tensor, pictures: Tensor, backdrops: Tensor) -> Scenes:
