@@ -6,8 +6,9 @@ import torch
 from torch import Tensor
 
 from bank import Bank
-from device import DEVICE, chance, normal, uniform
-from footage import blur, normalise, occlude, relight
+from device import DEVICE, chance, floats, normal, uniform
+from footage import blur, inside, normalise, occlude, relight
+from head_rotation import rotate_heads
 from names import MIRRORED_KEYPOINTS
 from targets import Targets
 
@@ -39,7 +40,7 @@ def plain_crops(bank: Bank, targets: Targets, side: int) -> tuple[Tensor, Tensor
 def random_turns(count: int, spread: float) -> tuple[Tensor, Tensor, Tensor]:
     """Matrices that roll, stretch and maybe mirror; their inverses; and which ones mirror."""
     angle = (normal(spread, count) * chance(0.55, count)).clamp(-0.65, 0.65)
-    stretch, mirrored = normal(0.05, count).exp(), chance(0.5, count)
+    stretch, mirrored = normal(0.07, count).exp(), chance(0.5, count)
     sign = 1 - 2 * mirrored.float()
     a, b = angle.cos() * stretch * sign, -angle.sin() / stretch
     c, d = angle.sin() * stretch * sign, angle.cos() / stretch
@@ -73,18 +74,23 @@ def random_crops(bank: Bank, targets: Targets, side: int, rough: float) -> tuple
 
     view = torch.cat([unturn * half[..., None], unturn @ shift[..., None] + centre[..., None]], 2)
     window = torch.cat([-room[:, 0] - shift, room[:, 1] - shift], 1) / half
-    crops, worn = bank.cut(targets.picture, view, window, side), round(count * rough)
-    crops[:worn] = relight(occlude(blur(crops[:worn], side / 50)))
 
     points = (targets.points * size[:, None] - centre[:, None]) @ turn.mT
     points = (points - shift[:, None]) / half[..., None]
     seen = window.clamp(-1, 1)[:, None]
     in_view = ((points > seen[..., :2]) & (points < seen[..., 2:])).all(2)
     order = torch.where(mirrored[:, None], _MIRRORED, torch.arange(len(_MIRRORED), device=DEVICE))
-    return normalise(crops), replace(
+    moved_targets = replace(
         targets,
         box=torch.cat([-before - shift, after - shift], 1) / half,
         points=points.take_along_dim(order[..., None], 1),
         trust=(targets.trust * (0.2 + 0.8 * in_view)).gather(1, order),
         visible=(targets.visible * in_view).gather(1, order),
     )
+    whole_crop = floats([[-1, -1, 1, 1]])
+    crops = bank.cut(targets.picture, view, whole_crop, side)
+    crops, moved_targets = rotate_heads(crops, moved_targets)
+    crops *= inside(window, side)
+    degraded_count = round(count * rough)
+    crops[:degraded_count] = relight(occlude(blur(crops[:degraded_count], side / 50)))
+    return normalise(crops), moved_targets

@@ -18,6 +18,7 @@ class Pet(Mark):
     name: str = ""
     picture: int = 0
     box: list[float] = field(default_factory=list)
+    has_own_postures: bool = False
 
 
 def area(box: Corners) -> float:
@@ -60,7 +61,8 @@ def list_pets(picture: Picture, detection: list[float]) -> list[Pet]:
     for mark in picture.marks:
         fits = [_fit(mark, pet) for pet in pets]
         pet = pets[fits.index(max(fits))]
-        pet.postures = pet.postures or mark.postures
+        if mark.postures and not pet.postures:
+            pet.postures, pet.has_own_postures = mark.postures, mark.source == "own"
         if mark.points:
             pet.points, pet.source = mark.points, mark.source
     return pets

@@ -12,6 +12,7 @@ from box_labels import read_box_labels
 from device import DEVICE, floats
 from names import BODY_POSTURES, KEYPOINTS
 from pets import Pet, area, shared_area
+from tilt_target import compute_tilt_target
 
 # Weight of a label's `also` postures, relative to its primary posture.
 ALTERNATIVE_LABEL_WEIGHT = 0.4
@@ -63,14 +64,10 @@ def labelled_targets(bank: Bank, pets: list[Pet]) -> Targets:
             continue
         if answers := [BODY_POSTURES.index(p) for p in pet.postures if p in BODY_POSTURES]:
             # Our own labels list standing and walking without ranking them.
-            body[row, answers] = 1 if pet.source == "own" else ALTERNATIVE_LABEL_WEIGHT
+            body[row, answers] = 1 if pet.has_own_postures else ALTERNATIVE_LABEL_WEIGHT
             body[row, answers[0]] = 1
             body[row] /= body[row].sum()
-        # Our own labels mostly went unchecked for a tilt, so only a tilt that they name counts.
-        if "head_tilt" in pet.postures or (pet.postures and pet.source != "own"):
-            tilted[row] = (
-                1 if pet.postures[0] == "head_tilt" else 0.5 * ("head_tilt" in pet.postures)
-            )
+        tilted[row] = compute_tilt_target(pet, bank.sizes[pet.picture])
     pictures = [bank.pictures[pet.picture] for pet in pets]
     return Targets(
         torch.tensor([pet.picture for pet in pets], device=DEVICE),
