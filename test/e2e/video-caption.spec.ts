@@ -15,6 +15,8 @@ import { seedApp } from './support/app-state';
 import { expectAccessible } from './support/axe';
 import { getButton } from './support/controls';
 
+const NETWORK_EMPTY = 0;
+
 requireShared();
 
 test.beforeEach(({ page }) => seedApp(page));
@@ -49,6 +51,17 @@ test.describe(() => {
     await expect(page.locator('video')).toHaveJSProperty('muted', false);
     await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', '0:08 of 0:08');
   });
+});
+
+test('leaving the screen stops the player from reading the file', async ({ page }) => {
+  await openVideo(page, await visit());
+  const player = await page.locator('video').elementHandle();
+
+  await getButton(page, 'Back').click();
+
+  await expect
+    .poll(() => player!.evaluate((video: HTMLVideoElement) => video.networkState))
+    .toBe(NETWORK_EMPTY);
 });
 
 test('a model download longer than the stall timeout does not fail the analysis', async ({

@@ -17,6 +17,7 @@ export const pickVideo: PickVideo = async () => {
 
   const blob = input.files?.[0];
   if (!blob) return null;
-  const uri = URL.createObjectURL(blob);
-  return { uri, blob, release: async () => URL.revokeObjectURL(uri) };
+  // The URL refers to the user's own file, so there is no copy to free. Revoking it would fail a
+  // player's pending reads.
+  return { uri: URL.createObjectURL(blob), blob, release: async () => {} };
 };

@@ -1,4 +1,11 @@
-import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import type { PlayerProps } from './types';
 
 // Not expo-video: it drops the promise of `play()`, so a blocked autoplay is an uncaught error.
@@ -26,6 +33,16 @@ export function Player({
     [],
   );
 
+  // A removed element keeps reading its file, which may be deleted, until it is unloaded.
+  useLayoutEffect(() => {
+    const element = video.current!;
+    element.src = uri;
+    return () => {
+      element.removeAttribute('src');
+      element.load();
+    };
+  }, [uri]);
+
   // `timeupdate` comes only four times a second, but it goes on in a hidden tab.
   useEffect(() => {
     if (!running) return;
@@ -44,7 +61,6 @@ export function Player({
   return (
     <video
       ref={video}
-      src={uri}
       playsInline
       disablePictureInPicture
       disableRemotePlayback
