@@ -5,6 +5,9 @@ import { onVideoFrames, video, videoCrop } from './zoomed-video.web';
 /** Generous, because the export encodes the footage a second time. */
 const VIDEO_BITS_PER_SECOND = 8_000_000;
 
+/** Chromium defaults to VP8, whose software encoder takes enough CPU time to delay the models. */
+const H264_MIME_TYPE = 'video/x-matroska;codecs=avc1,opus';
+
 /** The filters made for calls would take a purr for noise. */
 const UNFILTERED = { echoCancellation: false, noiseSuppression: false };
 
@@ -41,7 +44,10 @@ export async function record(limitMs: number, cameraClosed: AbortSignal): Promis
     // The first frame is captured here, before the recorder has started.
     const startT = performance.now();
     stream.addTrack(filmVideo(signal));
-    const recorder = new MediaRecorder(stream, { videoBitsPerSecond: VIDEO_BITS_PER_SECOND });
+    const recorder = new MediaRecorder(stream, {
+      mimeType: MediaRecorder.isTypeSupported(H264_MIME_TYPE) ? H264_MIME_TYPE : undefined,
+      videoBitsPerSecond: VIDEO_BITS_PER_SECOND,
+    });
     recorder.start();
 
     const stop = (): void => recorder.stop();
