@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { haptics } from './haptics';
 import { Icon, type IconName } from './icon';
@@ -28,7 +28,6 @@ export function IconButton({ icon, label, style, ...props }: IconButtonProps): R
 interface CameraControlProps extends IconButtonProps {
   /** Given at all, it makes the control a switch. */
   selected?: boolean;
-  locked?: boolean;
   size?: number;
 }
 
@@ -38,7 +37,6 @@ export function CameraControl({
   label,
   onPress,
   selected,
-  locked,
   size = 48,
   style,
   ...props
@@ -62,11 +60,6 @@ export function CameraControl({
       ]}
     >
       <Icon name={icon} size={size / 2} color={selected ? stage.ink : stage.cream} />
-      {locked && (
-        <View style={[styles.centred, styles.lock]}>
-          <Icon name="lock" size={13} color={stage.ink} />
-        </View>
-      )}
     </Touchable>
   );
 }
@@ -74,13 +67,4 @@ export function CameraControl({
 const styles = StyleSheet.create({
   centred: { alignItems: 'center', justifyContent: 'center' },
   rim: { borderWidth: 1, borderColor: `${stage.cream}33` },
-  lock: {
-    position: 'absolute',
-    top: -3,
-    right: -3,
-    width: 20,
-    height: 20,
-    borderRadius: 10,
-    backgroundColor: stage.bulb,
-  },
 });

@@ -10,7 +10,6 @@ const frame = (x: number, y: number, w: number, h: number): string =>
   `M${x + 2} ${y}h${w - 4}q2 0 2 2v${h - 4}q0 2-2 2h${4 - w}q-2 0-2-2v${4 - h}q0-2 2-2z`;
 
 const TRAY = 'M5 14v4q0 2 2 2h10q2 0 2-2v-4';
-const SPEAKER = 'M3 9.5h3.5l5-4.5v14l-5-4.5H3z';
 
 const ICONS = {
   album: {
@@ -21,7 +20,6 @@ const ICONS = {
   camera: { line: `${frame(2, 6, 14, 12)}M16 10.5l6-3v9l-6-3` },
   check: { line: 'M5 12.5l4.5 4.5L19 7.5' },
   clips: { line: `${frame(3, 7, 18, 14)}M6.5 3.2h11`, solid: 'M10 10.5l5.8 3.5-5.8 3.5z' },
-  clock: { line: `${ring(12, 12, 9)}M12 7v5l3.2 2` },
   close: { line: 'M6 6l12 12M18 6L6 18' },
   copy: { line: `${frame(8, 8, 12, 13)}M4 16V5q0-2 2-2h9` },
   download: { line: `${TRAY}M12 4v11M8 11l4 4 4-4` },
@@ -38,7 +36,6 @@ const ICONS = {
     line: 'M9.3 4.7A3 3 0 0 1 15 6v4M9 9.5V11a3 3 0 0 0 4.3 2.7M5.5 11a6.5 6.5 0 0 0 10.5 5.1M18.5 11q0 1.2-.4 2.2M12 17.5V21M4 4l16 16',
   },
   more: { solid: ring(5, 12, 2) + ring(12, 12, 2) + ring(19, 12, 2) },
-  mute: { line: `${SPEAKER}M16 9.5l5 5M21 9.5l-5 5` },
   pause: { solid: frame(5.5, 4, 5, 16) + frame(13.5, 4, 5, 16) },
   paw: {
     solid: `M12 11c2.7 0 3.4 2.4 5 4 2.2 2.3.9 5.5-1.8 5.5-1.3 0-2-.6-3.2-.6s-1.9.6-3.2.6C6.1 20.5 4.8 17.3 7 15c1.6-1.6 2.3-4 5-4z${ring(4.2, 10.8, 2.2)}${ring(8.9, 6, 2.5)}${ring(15.1, 6, 2.5)}${ring(19.8, 10.8, 2.2)}`,
@@ -63,7 +60,6 @@ const ICONS = {
       ring(7, 19, 2.2) +
       ring(19, 19, 2.2),
   },
-  sound: { line: `${SPEAKER}M15.5 9q2 3 0 6M18.5 6q4.5 6 0 12` },
   star: { line: 'M12 3l2.8 5.9 6.4.8-4.7 4.5 1.2 6.3-5.7-3.1-5.7 3.1 1.2-6.3-4.7-4.5 6.4-.8z' },
   trash: {
     line: 'M4 7h16M9 7V4h6v3M6 7l.9 12q.1 1.5 1.6 1.5h7q1.5 0 1.6-1.5L18 7M10 11v5.5M14 11v5.5',

@@ -13,7 +13,7 @@ import { space } from './tokens';
 
 interface ScreenProps {
   title: string;
-  back?: 'back' | 'close' | false;
+  back?: boolean;
   onBack?: () => void;
   /** Icon buttons for the end of the header. */
   actions?: ReactNode;
@@ -68,18 +68,11 @@ function Page({
   );
 }
 
-function Header({ title, back = 'back', onBack = goBack, actions }: ScreenProps): ReactNode {
+function Header({ title, back = true, onBack = goBack, actions }: ScreenProps): ReactNode {
   const { t } = useLingui();
   return (
     <View style={styles.header}>
-      {back && (
-        <IconButton
-          icon={back}
-          label={back === 'back' ? t`Back` : t`Close`}
-          onPress={onBack}
-          style={styles.back}
-        />
-      )}
+      {back && <IconButton icon="back" label={t`Back`} onPress={onBack} style={styles.back} />}
       <Text role="heading" variant={back ? 'heading' : 'title'} caps style={layout.fill}>
         {title}
       </Text>

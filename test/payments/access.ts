@@ -1,5 +1,4 @@
 import { entitlementFrom, NO_ENTITLEMENT } from '@/features/premium/entitlement';
-import type { PremiumAccess } from '@/features/premium/gate';
 import { changeEntitlement, entitlementReady } from '@/features/premium/store';
 import { subscriptionSchema } from '@/features/premium/subscription';
 
@@ -11,7 +10,7 @@ const FIXED = {
 };
 
 /** Stores the entitlement of a user with this access. */
-export async function setAccess(access: PremiumAccess): Promise<void> {
+export async function setAccess(access: 'free' | keyof typeof FIXED): Promise<void> {
   const entitlement =
     access === 'free'
       ? NO_ENTITLEMENT

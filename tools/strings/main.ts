@@ -3,6 +3,7 @@
 import { parseArgs } from 'node:util';
 
 import { LOCALES } from '../../src/pipeline/types';
+import { pickNames } from '../build/pick-names';
 import { runCommand } from '../commands/run-command';
 import compileStrings from '../generate/strings';
 import { nameOf, openCatalogues, type Catalogue } from './catalogues';
@@ -22,10 +23,8 @@ runCommand(async (args) => {
     options: { check: { type: 'boolean' } },
   });
   const all = await openCatalogues();
-  const known = all.map(nameOf);
-  const unknown = names.find((name) => !known.includes(name));
-  if (unknown) throw new Error(`No catalogue is named "${unknown}". Try ${known.join(', ')}.`);
-  const catalogues = names.length > 0 ? all.filter((one) => names.includes(nameOf(one))) : all;
+  const selectedNames = pickNames(all.map(nameOf), names);
+  const catalogues = all.filter((catalogue) => selectedNames.includes(nameOf(catalogue)));
 
   if (!values.check) {
     for (const catalogue of catalogues) {

@@ -8,10 +8,11 @@ import { PetSwitcherSheet } from '@/features/pets/pet-switcher-sheet';
 import { type Pet, useActivePet } from '@/features/pets/store';
 import { LanguageSheet } from '@/features/settings/language-sheet';
 import { useWarmUp } from '@/features/shell/use-warm-up';
+import { gelOf } from '@/ui/art/pet-figure';
 import { haptics } from '@/ui/haptics';
 import { PageTitle } from '@/ui/page-title';
 import { OnStage } from '@/ui/theme';
-import { gels, space, stage } from '@/ui/tokens';
+import { space, stage } from '@/ui/tokens';
 import { useSize } from '@/ui/use-size';
 
 import { Blocker } from './blocker';
@@ -104,7 +105,7 @@ function Studio({ pet }: { pet: Pet }): ReactNode {
             <View onLayout={onLowerThirdLayout} style={styles.lowerThird}>
               <StatusLine
                 status={isReady ? captions.status : 'starting'}
-                gel={gels[pet.personality ?? 'curious']}
+                gel={gelOf(pet)}
                 namesPosture={!showsSkeleton}
                 onAnotherLine={askForAnotherLine}
               />

@@ -10,8 +10,8 @@ import { Strap } from '@/ui/strap';
 import { Text } from '@/ui/text';
 import { radius, space, stage, TOUCH_TARGET } from '@/ui/tokens';
 
-/** A wait shorter than this is over before it is worth a word. */
-const PATIENCE_MS = 500;
+/** The starting message is not shown if the camera starts within this time. */
+const STARTING_MESSAGE_DELAY_MS = 500;
 
 interface StatusLineProps {
   status: CaptionStatus | 'starting';
@@ -30,7 +30,7 @@ export function StatusLine(props: StatusLineProps): ReactNode {
         <Reveal
           key={status}
           from="left"
-          delayMs={status === 'starting' ? PATIENCE_MS : 0}
+          delayMs={status === 'starting' ? STARTING_MESSAGE_DELAY_MS : 0}
           style={styles.message}
         >
           <Message {...props} status={status} />

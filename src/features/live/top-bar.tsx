@@ -5,12 +5,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Pet } from '@/features/pets/store';
 import { useLocale } from '@/features/settings/store';
 import { LANGUAGE_NAMES } from '@/i18n/labels';
+import { gelOf } from '@/ui/art/pet-figure';
 import { goBack } from '@/ui/go-back';
 import { CameraControl } from '@/ui/icon-button';
 import { layout } from '@/ui/layout';
 import { Strap } from '@/ui/strap';
 import { useLargeText } from '@/ui/text';
-import { gels, space, TOUCH_TARGET } from '@/ui/tokens';
+import { space, TOUCH_TARGET } from '@/ui/tokens';
 
 import { RecordingTimer } from './recording-timer';
 import type { RecordingState } from './use-recording';
@@ -40,12 +41,7 @@ export function TopBar({ pet, recording, onSwitchPet, onSwitchLanguage }: TopBar
         <CameraControl icon="back" label={t`Back`} size={TOUCH_TARGET} onPress={goBack} />
       )}
       <View style={[layout.fill, styles.name]}>
-        <Strap
-          label={pet.name}
-          lines={1}
-          gel={gels[pet.personality ?? 'curious']}
-          onPress={onSwitchPet}
-        />
+        <Strap label={pet.name} lines={1} gel={gelOf(pet)} onPress={onSwitchPet} />
       </View>
       <Strap
         icon="globe"

@@ -26,10 +26,6 @@ export function usePet(id?: string | null): Pet | undefined {
   return petCollection.useStore(({ records }) => find(records, id));
 }
 
-export function getPet(id: string): Pet | undefined {
-  return find(petCollection.useStore.getState().records, id);
-}
-
 /** The pet last chosen, or else the first. Undefined only when there are no pets. */
 export function useActivePet(): Pet | undefined {
   const [first] = usePets();
