@@ -14,7 +14,7 @@ from puppet import TIMES
 HEIGHTS = {"lying": 0, "sitting": 1, "standing": 2, "walking": 2}
 # A window ending this long after a rise begins, or ends, holds enough of it.
 RISE_SEEN_FROM, RISE_SEEN_UNTIL = 0.1, 0.35
-SPEEDS = (0.7, 1, 1.4)
+SPEEDS = (0.45, 0.7, 1, 1.4)
 
 
 class Window(NamedTuple):

@@ -17,11 +17,12 @@ BODY_AT = DOG_AT + 2
 ROW = VISIBLE_AT + sum(POSE_LOGITS)
 THROAT = KEYPOINTS.index("throat")
 FORELEGS = slice(KEYPOINTS.index("left_front_upper"), KEYPOINTS.index("left_back_upper"))
+LEGS_VISIBLE_AT = VISIBLE_AT + FORELEGS.start
 EVIDENCE = len(BODY_POSTURES) + 2
 # Training adds noise that real windows lack, so the exported logits are scaled up by this.
 LOGIT_SCALE = 5.0
 # Added to the logits, as chosen on validation.
-LOGIT_BIASES = {"getting_up": 0.7, "unknown": -0.7}
+LOGIT_BIASES = {"standing": 0.7, "walking": 0.7, "getting_up": 1.3, "unknown": -0.7}
 
 
 def describe(window: Any, ops: Any) -> tuple[Any, Any, Any]:
@@ -53,6 +54,11 @@ def describe(window: Any, ops: Any) -> tuple[Any, Any, Any]:
         lengths = ops.sqrt(ops.sum(steps * steps, axis=3) + 1e-8)
         return ops.log(ops.mean(lengths, axis=1) * 50 + 1)
 
+    def measure_fluctuation(logits: Any) -> Any:
+        deviations = logits - ops.mean(logits, axis=1, keepdims=True)
+        standard_deviations = ops.sqrt(ops.mean(deviations * deviations, axis=1) + 1e-6)
+        return (ops.log(ops.mean(standard_deviations, axis=1, keepdims=True) * 10 + 1) - 1.3) * 3
+
     spread = ops.log(ops.mean(shape * shape, axis=2) + 1e-4)
     motion = [
         ops.reshape(ops.tanh(change(shape) * 5), (-1, POINTS * 2)) * 2,
@@ -62,6 +68,10 @@ def describe(window: Any, ops: Any) -> tuple[Any, Any, Any]:
         pace(centre, 4),
         ops.tanh(change(spread) * 2) * 2,
         change(odds / ops.sum(odds, axis=2, keepdims=True)) * 2,
+        # A moving pet's logits fluctuate, also where its keypoints miss the legs.
+        measure_fluctuation(window[:, :, VISIBLE_AT:LEGS_VISIBLE_AT]),
+        measure_fluctuation(window[:, :, LEGS_VISIBLE_AT : VISIBLE_AT + POINTS]),
+        measure_fluctuation(window[:, :, BODY_AT:]),
     ]
     still = ops.mean(shape, axis=1)
     across = normalise_vector(still[:, 1] + still[:, 3] - still[:, 2] - still[:, 4])

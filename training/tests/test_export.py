@@ -43,9 +43,13 @@ def as_bytes(frame):
     return frame.permute(0, 2, 3, 1).byte().numpy()
 
 
+def average_diagonal_taps(pixels):
+    return (pixels[..., 0::2, 0::2] + pixels[..., 1::2, 1::2]) / 2
+
+
 def test_keypoints_match_on_a_crop_that_leaves_the_frame(frame):
     side = 2 * CROP_SIDE
-    crop = normalise(F.avg_pool2d(F.pad(frame, (60, 0))[..., 200 : 200 + side, :side], 2))
+    crop = normalise(average_diagonal_taps(F.pad(frame, (60, 0))[..., 200 : 200 + side, :side]))
     network, run = exported("keypoints", crop)
     _, places, logits = network(crop)
     output = run(as_bytes(frame), np.float32([CROP_SIDE - 60, 200 + CROP_SIDE, side]))
@@ -54,7 +58,7 @@ def test_keypoints_match_on_a_crop_that_leaves_the_frame(frame):
 
 def test_the_detector_gives_its_best_cell_first(frame):
     taps = F.interpolate(frame, DETECTOR_SIDE * 2, mode="nearest-exact")
-    small = normalise(F.avg_pool2d(taps, 2))
+    small = normalise(average_diagonal_taps(taps))
     network, run = exported("detector", small)
     cells = network(small)[0].flatten(1)
     best = cells[:, cells[0].argmax()]
