@@ -41,7 +41,7 @@ function drawnOut(clip: string, [start, rising, risen, end]: number[]) {
 const RISES = [
   {
     who: 'a kelpie',
-    // The sit is labelled from 5.8 s, where the dog is half risen and the model reads lying.
+    // The sit is labelled from 5.8 s, but the dog is still rising until 6.1 s.
     camera: drawnOut('dog-kelpie-down-sit-stand', [6.1, 7.05, 7.4, 8.7]),
     cameraSize: LANDSCAPE,
     species: 'dog',

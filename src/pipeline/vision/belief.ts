@@ -3,8 +3,8 @@ import type { Detection } from './detect';
 import type { Observation } from './observe';
 
 // The two models' logits are pooled with weights fitted on validation photos.
-const PRESENCE_WEIGHT = 0.6;
-const DETECTOR_WEIGHT = 0.4;
+const PRESENCE_WEIGHT = 0.5;
+const DETECTOR_WEIGHT = 0.8;
 const DOUBT = 1.1;
 /**
  * A track's prior keeps it alive through blurred or occluded frames. It grows only with logits above
