@@ -20,3 +20,8 @@ test('does not catch up in a burst after a stall', () => {
   const times = [0, ...frameTimes(60, 1).map((t) => t + 5000)];
   expect(times.filter(createSampleGate())).toHaveLength(16);
 });
+
+test('keeps its rate when 150 ms of frames are dropped', () => {
+  const times = frameTimes(30, 2).filter((t) => t < 500 || t > 650);
+  expect(times.filter(createSampleGate())).toHaveLength(30);
+});

@@ -6,6 +6,8 @@ export const LOST_AFTER_MS = 2000;
 
 /** Camera timestamps wobble; without slack a frame a hair early would halve the rate. */
 const EARLY_SLACK_MS = 8;
+/** Samples missed in a delay up to this long, such as painting a bubble, are taken from later frames. */
+const MAX_DELAY_MS = 3 * SAMPLE_INTERVAL_MS;
 
 /** Returns a test that passes 15 frames a second, on average, from a source of any faster rate. */
 export function createSampleGate(): (t: number) => boolean {
@@ -14,7 +16,7 @@ export function createSampleGate(): (t: number) => boolean {
   return (t) => {
     if (t < dueT - EARLY_SLACK_MS) return false;
     // After a stall the schedule restarts, rather than catching up in a burst.
-    dueT = (t - dueT > SAMPLE_INTERVAL_MS ? t : dueT) + SAMPLE_INTERVAL_MS;
+    dueT = (t - dueT > MAX_DELAY_MS ? t : dueT) + SAMPLE_INTERVAL_MS;
     return true;
   };
 }
