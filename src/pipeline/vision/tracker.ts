@@ -7,6 +7,8 @@ import { observe } from './observe';
 import { Track } from './track';
 
 const REDETECT_MS = 580;
+/** A search costs up to four times as much as tracking, so a failed one skips the next sample. */
+const SEARCH_RETRY_MS = 100;
 /** Another pet takes over when it has this many times the area, in this many detections in a row. */
 const CLEARLY_LARGER = 1.3;
 const STEADILY_LARGER = 2;
@@ -26,6 +28,7 @@ export class Tracker {
   private track: Track | undefined;
   private seenT = -Infinity;
   private detectedT = -Infinity;
+  private failedSearchT = -Infinity;
   private timesOutgrown = 0;
   private petsSeen = 0;
 
@@ -50,10 +53,12 @@ export class Tracker {
   }
 
   private async search(frame: ModelFrame): Promise<void> {
+    if (frame.t - this.failedSearchT < SEARCH_RETRY_MS) return;
     for (const detection of largestFirst(await this.detect(frame)).slice(0, MAX_CANDIDATES)) {
       const nearby = this.track && overlapOf(detection.box, this.track.aim) > 0;
       if (await this.tryToStart(frame, detection, nearby ? this.track : undefined)) return;
     }
+    this.failedSearchT = frame.t;
   }
 
   private async review(frame: ModelFrame, track: Track): Promise<void> {
