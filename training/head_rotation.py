@@ -1,4 +1,4 @@
-"""Makes head tilt examples, which are rare in the data, by rotating a level head within its crop."""
+"""Makes head tilt examples, which are rare in the data, by rotating a level head in its crop."""
 
 import math
 from dataclasses import replace

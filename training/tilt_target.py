@@ -15,7 +15,7 @@ def _has_level_ears(pet: Pet, picture_size: Array) -> bool:
     ears = [pet.points.get(name, [0, 0, 0]) for name in ("left_ear_base", "right_ear_base")]
     if not all(is_visible for _, _, is_visible in ears):
         return False
-    width, height = np.abs(np.subtract(*ears)[:2]) * picture_size
+    width, height = np.abs(np.subtract(ears[0], ears[1])[:2]) * picture_size
     return math.degrees(math.atan2(height, width)) < MAX_LEVEL_ROLL_DEGREES
 
 
