@@ -22,7 +22,7 @@ describeWithShared('npm run analyze', () => {
       '-v',
       'error',
       '-ss',
-      '3',
+      '4',
       '-i',
       DOG,
       '-frames:v',
