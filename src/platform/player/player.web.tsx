@@ -20,6 +20,17 @@ export function Player({
   const video = useRef<HTMLVideoElement>(null);
   const [running, setRunning] = useState(false);
 
+  // A removed element keeps reading its file, which may be deleted, until it is unloaded.
+  // This precedes `useImperativeHandle`, because setting `src` cancels an earlier `play()`.
+  useLayoutEffect(() => {
+    const element = video.current!;
+    element.src = uri;
+    return () => {
+      element.removeAttribute('src');
+      element.load();
+    };
+  }, [uri]);
+
   useImperativeHandle(
     ref,
     () => ({
@@ -32,16 +43,6 @@ export function Player({
     }),
     [],
   );
-
-  // A removed element keeps reading its file, which may be deleted, until it is unloaded.
-  useLayoutEffect(() => {
-    const element = video.current!;
-    element.src = uri;
-    return () => {
-      element.removeAttribute('src');
-      element.load();
-    };
-  }, [uri]);
 
   // `timeupdate` comes only four times a second, but it goes on in a hidden tab.
   useEffect(() => {
