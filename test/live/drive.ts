@@ -33,9 +33,14 @@ export async function waitForTimer(page: Page, seconds: number) {
   );
 }
 
+export async function readRecordedTimeline(page: Page): Promise<Timeline> {
+  await page.waitForFunction(() => window.observed.recording);
+  return JSON.parse((await observed(page)).recording!).value.timeline;
+}
+
 /** Saves the footage that the camera handed to the export, and gives the timeline that went with it. */
 export async function saveRecording(page: Page, file: string): Promise<Timeline> {
-  await page.waitForFunction(() => window.observed.recording);
+  const timeline = await readRecordedTimeline(page);
   const dataUrl = await page.evaluate(
     () =>
       new Promise<string>((resolve) => {
@@ -45,5 +50,5 @@ export async function saveRecording(page: Page, file: string): Promise<Timeline>
       }),
   );
   await writeFile(file, dataUrl.split('base64,')[1], 'base64');
-  return JSON.parse((await observed(page)).recording!).value.timeline;
+  return timeline;
 }
