@@ -48,6 +48,15 @@ def in_validation(key: str, share: float) -> bool:
     return hashlib.sha1(key.encode()).digest()[0] < 256 * share
 
 
+def is_only_clip_of_group(clip: Row) -> bool:
+    return bool(clip["group"] == clip["id"])
+
+
+def is_validation_clip(clip: Row) -> bool:
+    """A pet with several clips would dominate the validation figures, so it is trained on."""
+    return is_only_clip_of_group(clip) and in_validation(clip["group"], CLIP_VALIDATION_SHARE)
+
+
 def training_clips() -> list[Row]:
     clips = [json.loads(line) for line in (DATA / "clips.jsonl").read_text().splitlines()]
     return [clip for clip in clips if clip["split"] == "train" and "clips" not in EXCLUDED_SETS]
@@ -102,18 +111,23 @@ def photos(unpacked: Path) -> list[Picture]:
 
 
 def clip_frames(per_second: int = 4) -> list[Picture]:
+    """Only pets with several clips, which show many views, get posture labels.
+
+    The other clips then show the posture model how the keypoint model errs on unfamiliar pets.
+    """
     frames = []
     for clip in training_clips():
         path = str(DATA / "clips" / f"{clip['id']}.mp4")
-        validation = in_validation(clip["group"], CLIP_VALIDATION_SHARE)
+        validation = is_validation_clip(clip)
         for index in range(int(clip["duration"] * per_second)):
             seconds = index / per_second
             for segment in clip["segments"]:
                 # Boundaries are only roughly placed, and a pet that is leaving still shows.
                 margin = 0.5 if segment["posture"] == "absent" else 0.2
                 if segment["from"] + margin <= seconds <= segment["to"] - margin:
-                    postures = [segment["posture"], *segment.get("also", [])]
-                    mark = Mark("clips", clip["species"], postures=postures)
+                    mark = Mark("clips", clip["species"])
+                    if not is_only_clip_of_group(clip):
+                        mark.postures = [segment["posture"], *segment.get("also", [])]
                     marks = [] if segment["posture"] == "absent" else [mark]
                     key = f"clips/{clip['id']}/{index}"
                     frames.append(Picture(key, path, validation, marks, seconds))

@@ -7,7 +7,7 @@ from typing import NamedTuple
 import numpy as np
 from scipy.interpolate import make_interp_spline
 
-from catalogue import CLIP_VALIDATION_SHARE, Row, in_validation, training_clips
+from catalogue import Row, is_validation_clip, training_clips
 from names import WORK, Array
 from puppet import TIMES
 
@@ -70,7 +70,7 @@ def clip_windows() -> list[Window]:
         if take["id"] not in clips or not take["rows"]:
             continue
         clip, track = clips[take["id"]], np.array(take["rows"])
-        validation = in_validation(clip["group"], CLIP_VALIDATION_SHARE)
+        validation = is_validation_clip(clip)
         rewound = np.column_stack([-track[::-1, 0], track[::-1, 1:]])
         plays = [(track, clip["segments"], speed) for speed in SPEEDS]
         for rows, segments, speed in [*plays, (rewound, _backwards(clip["segments"]), 1)]:
