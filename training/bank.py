@@ -36,8 +36,8 @@ class Bank:
     def size_of(self, pictures: Tensor) -> Tensor:
         return self._sizes[pictures]
 
-    def cut(self, pictures: Tensor, views: Tensor, windows: Tensor, side: int) -> Tensor:
-        """Squares of RGB from 0 to 255, black outside each window's two corners.
+    def cut(self, pictures: Tensor, views: Tensor, side: int) -> Tensor:
+        """Squares of RGB from 0 to 255.
 
         A view is the 2 x 3 matrix from the square (-1 to 1) to its picture's pixels.
         """
@@ -46,10 +46,10 @@ class Bank:
             for index, view in zip(pictures.tolist(), views.cpu().numpy(), strict=True)
         ]
         pixels = torch.from_numpy(np.stack(squares)).to(DEVICE).permute(0, 3, 1, 2)
-        return pixels.contiguous().float() * inside(windows, side)
+        return pixels.contiguous().float()
 
     def cut_upright(self, pictures: Tensor, centres: Tensor, halves: Tensor, side: int) -> Tensor:
         """Plain squares as the app cuts them, reaching `halves` pixels from their centres."""
         views = torch.cat([torch.diag_embed(halves.expand(-1, 2)), centres[..., None]], 2)
         windows = torch.cat([-centres, self._sizes[pictures] - centres], 1) / halves
-        return self.cut(pictures, views, windows, side)
+        return self.cut(pictures, views, side) * inside(windows, side)

@@ -1,4 +1,4 @@
-"""Runs the detector on the pictures that have no box label yet, which adds them to training."""
+"""Runs the detector on the pictures with no box label, and on pet-free ones for hard negatives."""
 
 import torch
 from torch import Tensor, nn
@@ -33,9 +33,13 @@ def _detect_single_pets(network: nn.Module, bank: Bank, pictures: Tensor) -> Ten
 def label_boxes(bank: Bank) -> None:
     network = load_weights(Detector(), "detector").to(DEVICE).eval()
     box_labels = read_box_labels()
-    missing = [i for i, picture in enumerate(bank.pictures) if picture.key not in box_labels]
-    for start in range(0, len(missing), BATCH_SIZE):
-        indices = missing[start : start + BATCH_SIZE]
+    pending_indices = [
+        index
+        for index, picture in enumerate(bank.pictures)
+        if picture.key not in box_labels or not picture.marks
+    ]
+    for start in range(0, len(pending_indices), BATCH_SIZE):
+        indices = pending_indices[start : start + BATCH_SIZE]
         rows = _detect_single_pets(network, bank, torch.tensor(indices, device=DEVICE))
         for index, row in zip(indices, rows.cpu().numpy(), strict=True):
             box_labels[bank.pictures[index].key] = row

@@ -6,10 +6,10 @@ import torch
 from torch import Tensor
 
 from bank import Bank
-from device import DEVICE, chance, floats, normal, uniform
+from device import DEVICE, chance, normal, uniform
 from footage import blur, inside, normalise, occlude, relight
 from head_rotation import rotate_heads
-from names import MIRRORED_KEYPOINTS
+from names import KEYPOINTS, MIRRORED_KEYPOINTS
 from targets import Targets
 
 # The crop's side over the box's longer side, as in src/pipeline/vision/observe.ts.
@@ -87,10 +87,9 @@ def random_crops(bank: Bank, targets: Targets, side: int, rough: float) -> tuple
         trust=(targets.trust * (0.2 + 0.8 * in_view)).gather(1, order),
         visible=(targets.visible * in_view).gather(1, order),
     )
-    whole_crop = floats([[-1, -1, 1, 1]])
-    crops = bank.cut(targets.picture, view, whole_crop, side)
-    crops, moved_targets = rotate_heads(crops, moved_targets)
+    crops, moved_targets = rotate_heads(bank.cut(targets.picture, view, side), moved_targets)
     crops *= inside(window, side)
     degraded_count = round(count * rough)
-    crops[:degraded_count] = relight(occlude(blur(crops[:degraded_count], side / 50)))
+    noses = moved_targets.points[:degraded_count, KEYPOINTS.index("nose")]
+    crops[:degraded_count] = relight(occlude(blur(crops[:degraded_count], side / 50), noses))
     return normalise(crops), moved_targets

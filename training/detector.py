@@ -5,7 +5,7 @@ import torch.nn.functional as F
 from torch import Tensor, nn
 
 from bank import Bank
-from box_labels import read_box_labels
+from box_labels import compute_negative_weight, read_box_labels
 from device import DEVICE, floats, half_precision
 from fit import create_fine_tuning_run, fit
 from networks import DETECTOR_SIDE, DETECTOR_STRIDE, Detector, cell_centres
@@ -78,11 +78,13 @@ def train_detector(bank: Bank, minutes: float, batch_size: int) -> None:
     validation = floats([picture.validation for picture in bank.pictures]).bool()
     pet_free = floats([not picture.marks for picture in bank.pictures]).bool()
     box_labels = read_box_labels()
-    detection_scores = floats([box_labels[picture.key][4] for picture in bank.pictures])
+    negative_weights = floats(
+        [compute_negative_weight(box_labels[picture.key][4]) for picture in bank.pictures]
+    )
     has_pet, has_dog = table[:, 0, 5] > 0, table[:, 0, 4] > 0
     cats, dogs, empty = (
         F.normalize(kind.float() * ~validation, p=1, dim=0)
-        for kind in (has_pet & ~has_dog, has_dog, pet_free * (1 + 2 * detection_scores))
+        for kind in (has_pet & ~has_dog, has_dog, pet_free * negative_weights)
     )
     weights = (cats + dogs) * (1 - PET_FREE_SHARE) / 2 + empty * PET_FREE_SHARE
     network = Detector().to(DEVICE)

@@ -19,10 +19,10 @@ def _coarsen(pixels: Tensor, factor: float, mode: str) -> Tensor:
     return F.interpolate(F.interpolate(pixels, round(side / factor), mode="area"), side, mode=mode)
 
 
-def _smear(pixels: Tensor) -> Tensor:
+def _smear(pixels: Tensor, radius: int) -> Tensor:
     x, y = random.uniform(-1.3, 1.3), random.uniform(-1, 1)
     return torch.stack(
-        [pixels.roll((round(y * i), round(x * i)), (2, 3)) for i in range(-2, 3)]
+        [pixels.roll((round(y * i), round(x * i)), (2, 3)) for i in range(-radius, radius + 1)]
     ).mean(0)
 
 
@@ -31,7 +31,8 @@ def blur(pixels: Tensor, coarsest: float) -> Tensor:
     pixels[0::8] = _coarsen(pixels[0::8], random.uniform(1.2, coarsest), "bilinear")
     pixels[1::8] = _coarsen(pixels[1::8], random.uniform(1.1, 2), "bilinear")
     pixels[2::16] = _coarsen(pixels[2::16], random.uniform(1.2, coarsest), "nearest-exact")
-    pixels[3::8] = _smear(pixels[3::8])
+    pixels[3::8] = _smear(pixels[3::8], radius=2)
+    pixels[4::16] = _smear(pixels[4::16], radius=round(coarsest * 2))
     return pixels
 
 
@@ -42,11 +43,14 @@ def inside(windows: Tensor, side: int) -> Tensor:
     return (spans[:, 0, None, :] & spans[:, 1, :, None])[:, None]
 
 
-def occlude(pixels: Tensor) -> Tensor:
-    """A patch of another picture stands for a hand, a toy or a table leg."""
+def occlude(pixels: Tensor, noses: Tensor) -> Tensor:
+    """A patch of another picture stands for a hand, a toy or a table leg.
+
+    Some patches cover the face, because pets face the camera far more in photos than in videos.
+    """
     count = len(pixels)
-    centres = uniform(-0.9, 0.9, count, 2)
-    halves = uniform(0.08, 0.35, count, 2) * chance(0.3, count, 1)
+    centres = torch.where(chance(0.45, count, 1), noses, uniform(-0.9, 0.9, count, 2))
+    halves = uniform(0.1, 0.35, count, 2) * chance(0.35, count, 1)
     patches = inside(torch.cat([centres - halves, centres + halves], 1), pixels.shape[-1])
     return torch.where(patches, pixels.roll(1, 0).flip(2), pixels)
 

@@ -11,6 +11,7 @@ from networks import CROP_SIDE, KeypointNet, read_pose
 from pets import gather_pets
 from pose_loss import pose_figures, pose_loss
 from pretrained import CALIBRATION_IMAGE_COUNT, load_imagenet_weights
+from pseudo_labels import PSEUDO_LABELS_PATH, fill_missing_labels, read_pseudo_labels
 from targets import Targets, decoys, labelled_targets
 
 NEGATIVE_SHARE = 0.15
@@ -41,13 +42,15 @@ def train_keypoints(bank: Bank, minutes: float, batch_size: int) -> None:
     positives = labelled_targets(bank, pets)
     negatives, negative_weights = decoys(bank, pets)
     negative_weights *= ~negatives.validation
-    targets = positives + negatives
     weights = torch.cat(
         [
             _compute_sampling_weights(bank, positives) * (1 - NEGATIVE_SHARE),
             negative_weights / negative_weights.sum() * NEGATIVE_SHARE,
         ]
     )
+    if PSEUDO_LABELS_PATH.exists():
+        positives = fill_missing_labels(positives, read_pseudo_labels(pets))
+    targets = positives + negatives
     network = KeypointNet().to(DEVICE)
 
     def sample_crops(count: int) -> tuple[Tensor, Targets]:

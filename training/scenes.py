@@ -71,8 +71,8 @@ def random_scenes(bank: Bank, table: Tensor, pictures: Tensor, backdrops: Tensor
         backdrops, behind / 2, behind.amin(1, keepdim=True) / 2, DETECTOR_SIDE
     )
     around = inside(torch.cat([-screen, screen], 1) * chance(0.75, count, 1), DETECTOR_SIDE)
-    frames = bank.cut(pictures, view, window, DETECTOR_SIDE)
-    frames = torch.where(around & ~inside(window, DETECTOR_SIDE), backdrop, frames)
+    frames = bank.cut(pictures, view, DETECTOR_SIDE)
+    frames = torch.where(inside(window, DETECTOR_SIDE), frames, backdrop * around)
 
     first, second = ((rows[..., :4].unflatten(2, (2, 2)) * 2 - 1) * extent[:, None, None]).unbind(2)
     centre = (first + second) / 2 @ turn.mT + place[:, None]

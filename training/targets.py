@@ -8,7 +8,7 @@ import torch
 from torch import Tensor
 
 from bank import Bank
-from box_labels import read_box_labels
+from box_labels import compute_negative_weight, read_box_labels
 from device import DEVICE, floats
 from names import BODY_POSTURES, KEYPOINTS
 from pets import Pet, area, shared_area
@@ -102,7 +102,7 @@ def decoys(bank: Bank, pets: list[Pet]) -> tuple[Targets, Tensor]:
             chosen += [(index, _random_square(*size), 0.4) for _ in range(2)]
             *box, score = box_labels[picture.key].tolist()
             if area(box) > 0.02:
-                chosen.append((index, box, 0.4 + 2 * score))
+                chosen.append((index, box, compute_negative_weight(score)))
         elif index in taken:
             for box in (_random_square(*size) for _ in range(3)):
                 if not any(shared_area(box, pet.box) for pet in taken[index]):

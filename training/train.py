@@ -5,26 +5,26 @@ import random
 
 from bank import Bank
 from box_labelling import label_boxes
-from box_labels import read_box_labels
 from detector import train_detector
 from keypoints import train_keypoints
+from pseudo_labels import write_pseudo_labels
 
+LABELLING = {"boxes": label_boxes, "pseudo-labels": write_pseudo_labels}
 TRAINING = {"keypoints": train_keypoints, "detector": train_detector}
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("steps", nargs="+", choices=["boxes", *TRAINING])
+    parser.add_argument("steps", nargs="+", choices=[*LABELLING, *TRAINING])
     parser.add_argument("--minutes", type=float, default=120, help="of training, for each model")
     parser.add_argument("--batch-size", type=int, default=32)
     options = parser.parse_args()
     random.seed(0)
-    box_labels = read_box_labels()
-    bank = Bank(lambda picture: "boxes" in options.steps or picture.key in box_labels)
+    bank = Bank()
     for step in options.steps:
         print(f"{step}: {len(bank.pictures)} pictures", flush=True)
-        if step == "boxes":
-            label_boxes(bank)
+        if step in LABELLING:
+            LABELLING[step](bank)
         else:
             TRAINING[step](bank, options.minutes, options.batch_size)
 
