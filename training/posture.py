@@ -17,10 +17,10 @@ from posture_net import BODY_AT, CORNERS_AT, ROW, VISIBLE_AT, PostureNet, descri
 
 PUPPET_WINDOWS = 20_000
 BATCH = 256
-EVIDENCE_NOISE = 1.2
-GAIT_DOUBT = 0.25
+EVIDENCE_NOISE = 0.6
+GAIT_DOUBT = 0.1
 ON_FEET = [BODY_AT - VISIBLE_AT + BODY_POSTURES.index(name) for name in ("standing", "walking")]
-SHARES = {"clips": 0.45, "photos": 0.35, "puppet": 0.2}
+SHARES = {"clips": 0.25, "photos": 0.4, "puppet": 0.35}
 
 
 def refilm(rows: Tensor) -> Tensor:
@@ -106,7 +106,7 @@ def train_posture(kinds: dict[str, list[Window]], minutes: float) -> PostureNet:
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("--minutes", type=float, default=0.5)
+    parser.add_argument("--minutes", type=float, default=1)
     minutes = parser.parse_args().minutes
     train_posture(gather_windows(), minutes)
 

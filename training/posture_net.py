@@ -17,12 +17,23 @@ BODY_AT = DOG_AT + 2
 ROW = VISIBLE_AT + sum(POSE_LOGITS)
 THROAT = KEYPOINTS.index("throat")
 FORELEGS = slice(KEYPOINTS.index("left_front_upper"), KEYPOINTS.index("left_back_upper"))
-LEGS_VISIBLE_AT = VISIBLE_AT + FORELEGS.start
+HIND_LEGS = slice(FORELEGS.stop, POINTS)
+BODY_PARTS = (slice(HEAD_POINTS), slice(HEAD_POINTS, FORELEGS.start), FORELEGS, HIND_LEGS)
+# Keypoints that move relative to each other during a stride.
+STRIDE_PAIRS = [
+    (KEYPOINTS.index(first), KEYPOINTS.index(second))
+    for first, second in (
+        ("left_front_paw", "right_front_paw"),
+        ("left_back_paw", "right_back_paw"),
+        ("left_front_paw", "left_front_upper"),
+        ("right_front_paw", "right_front_upper"),
+    )
+]
 EVIDENCE = len(BODY_POSTURES) + 2
 # Training adds noise that real windows lack, so the exported logits are scaled up by this.
 LOGIT_SCALE = 5.0
-# Added to the logits, as chosen on validation.
-LOGIT_BIASES = {"standing": 0.7, "walking": 0.7, "getting_up": 1.3, "unknown": -0.7}
+# Added to the logits, as chosen by cross-validation on the training clips.
+LOGIT_BIASES = {"walking": 0.8, "getting_up": 0.5, "unknown": -1.0}
 
 
 def describe(window: Any, ops: Any) -> tuple[Any, Any, Any]:
@@ -54,24 +65,26 @@ def describe(window: Any, ops: Any) -> tuple[Any, Any, Any]:
         lengths = ops.sqrt(ops.sum(steps * steps, axis=3) + 1e-8)
         return ops.log(ops.mean(lengths, axis=1) * 50 + 1)
 
-    def measure_fluctuation(logits: Any) -> Any:
-        deviations = logits - ops.mean(logits, axis=1, keepdims=True)
-        standard_deviations = ops.sqrt(ops.mean(deviations * deviations, axis=1) + 1e-6)
-        return (ops.log(ops.mean(standard_deviations, axis=1, keepdims=True) * 10 + 1) - 1.3) * 3
-
     spread = ops.log(ops.mean(shape * shape, axis=2) + 1e-4)
+    # Jitter is as large over one step as over several, and a stride is not.
+    point_speeds = [pace(shape, lag) for lag in (1, 2, 4, 7)]
+    # Averaged by body part, because each keypoint's own speed overfits the training clips.
+    part_speeds = [
+        ops.mean(speeds[:, part], axis=1, keepdims=True)
+        for speeds in point_speeds
+        for part in BODY_PARTS
+    ]
+    strides = ops.concatenate(
+        [shape[:, :, i : i + 1] - shape[:, :, j : j + 1] for i, j in STRIDE_PAIRS], 2
+    )
     motion = [
         ops.reshape(ops.tanh(change(shape) * 5), (-1, POINTS * 2)) * 2,
-        # Jitter is as large over one step as over four, and a stride is not.
-        pace(shape, 1) * seen,
-        pace(shape, 4) * seen,
-        pace(centre, 4),
+        ops.concatenate(part_speeds, 1) * 2 - 1.5,
+        *(pace(strides, lag) - 1 for lag in (1, 4)),
+        *(pace(centre, lag) for lag in (1, 4, 7)),
+        ops.mean(seen[:, FORELEGS.start :], axis=1, keepdims=True),
         ops.tanh(change(spread) * 2) * 2,
         change(odds / ops.sum(odds, axis=2, keepdims=True)) * 2,
-        # A moving pet's logits fluctuate, also where its keypoints miss the legs.
-        measure_fluctuation(window[:, :, VISIBLE_AT:LEGS_VISIBLE_AT]),
-        measure_fluctuation(window[:, :, LEGS_VISIBLE_AT : VISIBLE_AT + POINTS]),
-        measure_fluctuation(window[:, :, BODY_AT:]),
     ]
     still = ops.mean(shape, axis=1)
     across = normalise_vector(still[:, 1] + still[:, 3] - still[:, 2] - still[:, 4])

@@ -8,9 +8,8 @@ import { withWorkers } from './workers';
 const OUTPUT = 'training/work/tracks.jsonl';
 const TAKES = {
   plain: {},
-  rough: {
-    filter: ['mirrored', 'shaken', 'dim and noisy'].map((name) => HARDSHIPS[name].filter).join(),
-  },
+  dim: HARDSHIPS['dim and noisy'],
+  distant: { filter: [HARDSHIPS['half size'].filter, HARDSHIPS.shaken.filter].join() },
 };
 
 // The posture model learns from what the app's own tracker sees in the training clips.

@@ -12,7 +12,7 @@ export interface Detection {
 
 const ROW_LENGTH = 6;
 /** Low, because the keypoint model checks each find. */
-const MIN_PET_LOGIT = -1.3;
+const MIN_PET_LOGIT = -1.6;
 const SAME_PET_OVERLAP = 0.45;
 
 /** What may be pets, the likeliest first. */
