@@ -22,7 +22,7 @@ describeWithShared('npm run analyze', () => {
       '-v',
       'error',
       '-ss',
-      '4',
+      '3',
       '-i',
       DOG,
       '-frames:v',
