@@ -23,6 +23,7 @@ POSTURES = (
 )  # fmt: skip
 # What one frame can show of the body. A head tilt is judged apart, since it goes with any of them.
 BODY_POSTURES = ("sitting", "lying", "standing", "stretching", "crouching", "walking", "unknown")
+ON_FEET_INDICES = [BODY_POSTURES.index("standing"), BODY_POSTURES.index("walking")]
 
 LEGS = ("left_front", "right_front", "left_back", "right_back")
 KEYPOINTS = (

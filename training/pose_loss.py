@@ -7,7 +7,7 @@ from torch import Tensor, nn
 from bank import Bank
 from crops import plain_crops
 from device import DEVICE, half_precision
-from names import BODY_POSTURES, SPECIES
+from names import ON_FEET_INDICES, SPECIES
 from networks import HEATMAP_REACH, POINTS, Pose, read_pose
 from targets import Targets
 
@@ -65,8 +65,7 @@ def pose_figures(network: nn.Module, bank: Bank, targets: Targets, side: int) ->
     longer = ((targets.box[:, 2:] - targets.box[:, :2]) * size).amax(1, keepdim=True)
     close = ((pose.places - targets.points) * size[:, None]).norm(dim=2) < longer / 10
     allowed = targets.body > 0
-    on_feet = [BODY_POSTURES.index("standing"), BODY_POSTURES.index("walking")]
-    allowed[:, on_feet] = allowed[:, on_feet].any(1, keepdim=True)
+    allowed[:, ON_FEET_INDICES] = allowed[:, ON_FEET_INDICES].any(1, keepdim=True)
     right = allowed.gather(1, pose.body[:, :-1].argmax(1, keepdim=True))[:, 0]
     figures = {}
     for dog, name in enumerate(SPECIES):

@@ -11,7 +11,7 @@ from clip_windows import Window, clip_windows
 from device import DEVICE, chance, floats, normal, uniform
 from fit import Run, fit
 from made_windows import Lender, photo_windows, puppet_window
-from names import BODY_POSTURES, MIRRORED_KEYPOINTS, POSTURES, WINDOW_ROWS
+from names import MIRRORED_KEYPOINTS, ON_FEET_INDICES, POSTURES, WINDOW_ROWS
 from networks import POINTS
 from posture_net import BODY_AT, CORNERS_AT, ROW, VISIBLE_AT, PostureNet, describe
 
@@ -19,7 +19,7 @@ PUPPET_WINDOWS = 20_000
 BATCH = 256
 EVIDENCE_NOISE = 0.6
 GAIT_DOUBT = 0.1
-ON_FEET = [BODY_AT - VISIBLE_AT + BODY_POSTURES.index(name) for name in ("standing", "walking")]
+ON_FEET = [BODY_AT - VISIBLE_AT + index for index in ON_FEET_INDICES]
 SHARES = {"clips": 0.25, "photos": 0.4, "puppet": 0.35}
 
 

@@ -10,7 +10,7 @@ from bank import Bank
 from crops import plain_crops
 from device import DEVICE, floats, half_precision
 from fit import load_weights
-from names import BODY_POSTURES, MIRRORED_KEYPOINTS, WORK
+from names import MIRRORED_KEYPOINTS, ON_FEET_INDICES, WORK
 from networks import CROP_SIDE, POINTS, KeypointNet, read_pose
 from pets import Pet, gather_pets
 from targets import Targets, labelled_targets
@@ -23,7 +23,6 @@ MIN_VISIBILITY = 0.5
 MIN_POSTURE_PROBABILITY = 0.9
 # Relative to the loss weight of a keypoint that a person labelled.
 KEYPOINT_WEIGHT = 0.4
-ON_FEET_INDICES = [BODY_POSTURES.index("standing"), BODY_POSTURES.index("walking")]
 
 
 @torch.no_grad()
