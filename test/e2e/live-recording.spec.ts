@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { bubble, saveRecording, tapPet, waitForTimer } from '../live/drive';
+import { bubble, readTimerSeconds, saveRecording, tapPet, waitForTimer } from '../live/drive';
 import { observe, observed, runningTracks } from '../live/observe';
 import { setPageHidden } from '../live/page-visibility';
 import { SITTING_DOG } from '../live/sitting-dog';
@@ -67,7 +67,7 @@ test('the export gets sound, the zoomed but unmirrored picture, and the bubbles 
   await page.mouse.click(195, 422);
   await expect.poll(async () => (await observed(page)).bubbles.length).toBeGreaterThan(before);
   await getButton(page, 'Zoom 1×').click();
-  await waitForTimer(page, Number((await page.getByRole('timer').innerText()).slice(-2)) + 3);
+  await waitForTimer(page, (await readTimerSeconds(page)) + 3);
   await getButton(page, 'Stop recording').click();
 
   const file = test.info().outputPath('footage.webm');

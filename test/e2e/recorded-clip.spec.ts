@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 
 import { expectSaved, storedFiles } from '../clips/browser';
 import { framesOf } from '../clips/footage';
-import { bubble, readRecordedTimeline, waitForTimer } from '../live/drive';
+import { bubble, readRecordedTimeline, readTimerSeconds, waitForTimer } from '../live/drive';
 import { observe, observed } from '../live/observe';
 import { inspect } from '../media/ffmpeg';
 import { becomePremium } from './become-premium';
@@ -46,7 +46,7 @@ test('acceptance 8: ten recorded seconds have the bubbles that were seen, and ar
   await expect(bubble(page)).toBeHidden();
   await page.getByRole('button', { name: /another line/ }).click();
   await expect(bubble(page)).toBeVisible();
-  const elapsedSeconds = Number((await page.getByRole('timer').innerText()).slice(-2));
+  const elapsedSeconds = await readTimerSeconds(page);
   await waitForTimer(page, Math.max(10, elapsedSeconds + 2));
   const seenTexts = (await observed(page)).bubbles.map(({ text }) => text);
   await getButton(page, 'Stop recording').click();

@@ -26,6 +26,10 @@ export async function leaveCamera(page: Page) {
   await page.locator('video').waitFor({ state: 'detached' });
 }
 
+export async function readTimerSeconds(page: Page) {
+  return Number((await page.getByRole('timer').innerText()).slice(-2));
+}
+
 export async function waitForTimer(page: Page, seconds: number) {
   await page.waitForFunction(
     (least) => Number(document.querySelector('[role=timer]')?.textContent.slice(-2)) >= least,
