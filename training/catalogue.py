@@ -9,6 +9,7 @@ from typing import Any
 
 from PIL import Image
 
+from extra_data import read_extra_clips, read_extra_photos
 from names import DATA, KEYPOINTS, LABELS
 
 # To leave a set out of training, name it here as its rows' ids begin ("oxford_pets"), or "clips".
@@ -58,7 +59,9 @@ def is_validation_clip(clip: Row) -> bool:
 
 
 def training_clips() -> list[Row]:
-    clips = [json.loads(line) for line in (DATA / "clips.jsonl").read_text().splitlines()]
+    rows = map(json.loads, (DATA / "clips.jsonl").read_text().splitlines())
+    clips = [{**row, "file": DATA / "clips" / f"{row['id']}.mp4"} for row in rows]
+    clips += read_extra_clips()
     return [clip for clip in clips if clip["split"] == "train" and "clips" not in EXCLUDED_SETS]
 
 
@@ -82,6 +85,16 @@ def _marks(row: Row, path: Path) -> list[Mark]:
     return marks
 
 
+def _list_extra_pictures() -> list[Picture]:
+    """None is used for validation, because many are near duplicates of each other."""
+    pictures = []
+    for photo in read_extra_photos():
+        if not photo.key.startswith(EXCLUDED_SETS):
+            marks = [] if photo.species == "none" else [Mark(photo.source, photo.species)]
+            pictures.append(Picture(photo.key, str(photo.path), validation=False, marks=marks))
+    return pictures
+
+
 def photos(unpacked: Path) -> list[Picture]:
     rows = [
         json.loads(line)
@@ -102,6 +115,7 @@ def photos(unpacked: Path) -> list[Picture]:
         path = DATA / "photos" / row["file"] if "file" in row else unpacked / f"{row['blob']}.jpg"
         new = Picture(key, str(path), in_validation(key, PHOTO_VALIDATION_SHARE))
         pictures.setdefault(key, new).marks += _marks(row, path)
+    pictures.update({picture.key: picture for picture in _list_extra_pictures()})
     for line in OWN_POSTURES.read_text().splitlines():
         key, corners, postures = line.split("\t")
         if key in pictures:
@@ -111,13 +125,9 @@ def photos(unpacked: Path) -> list[Picture]:
 
 
 def clip_frames(per_second: int = 4) -> list[Picture]:
-    """Only pets with several clips, which show many views, get posture labels.
-
-    The other clips then show the posture model how the keypoint model errs on unfamiliar pets.
-    """
     frames = []
     for clip in training_clips():
-        path = str(DATA / "clips" / f"{clip['id']}.mp4")
+        path = str(clip["file"])
         validation = is_validation_clip(clip)
         for index in range(int(clip["duration"] * per_second)):
             seconds = index / per_second
@@ -125,9 +135,8 @@ def clip_frames(per_second: int = 4) -> list[Picture]:
                 # Boundaries are only roughly placed, and a pet that is leaving still shows.
                 margin = 0.5 if segment["posture"] == "absent" else 0.2
                 if segment["from"] + margin <= seconds <= segment["to"] - margin:
-                    mark = Mark("clips", clip["species"])
-                    if not is_only_clip_of_group(clip):
-                        mark.postures = [segment["posture"], *segment.get("also", [])]
+                    postures = [segment["posture"], *segment.get("also", [])]
+                    mark = Mark("clips", clip["species"], postures=postures)
                     marks = [] if segment["posture"] == "absent" else [mark]
                     key = f"clips/{clip['id']}/{index}"
                     frames.append(Picture(key, path, validation, marks, seconds))

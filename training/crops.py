@@ -9,11 +9,12 @@ from bank import Bank
 from device import DEVICE, chance, normal, uniform
 from footage import blur, inside, normalise, occlude, relight
 from head_rotation import rotate_heads
-from names import KEYPOINTS, MIRRORED_KEYPOINTS
+from names import BODY_POSTURES, KEYPOINTS, MIRRORED_KEYPOINTS
 from targets import Targets
 
 # The crop's side over the box's longer side, as in src/pipeline/vision/observe.ts.
 CROP_MARGIN = 1.2
+OVERHEAD_SHARE = 0.15
 _MIRRORED = torch.tensor(MIRRORED_KEYPOINTS, device=DEVICE)
 
 
@@ -37,10 +38,13 @@ def plain_crops(bank: Bank, targets: Targets, side: int) -> tuple[Tensor, Tensor
     return crops, (half / size)[:, None], (centre / size)[:, None]
 
 
-def random_turns(count: int, spread: float) -> tuple[Tensor, Tensor, Tensor]:
+def sample_roll_angles(count: int, spread: float) -> Tensor:
+    return (normal(spread, count) * chance(0.55, count)).clamp(-0.65, 0.65)
+
+
+def random_turns(angle: Tensor) -> tuple[Tensor, Tensor, Tensor]:
     """Matrices that roll, stretch and maybe mirror; their inverses; and which ones mirror."""
-    angle = (normal(spread, count) * chance(0.55, count)).clamp(-0.65, 0.65)
-    stretch, mirrored = normal(0.07, count).exp(), chance(0.5, count)
+    stretch, mirrored = normal(0.07, len(angle)).exp(), chance(0.5, len(angle))
     sign = 1 - 2 * mirrored.float()
     a, b = angle.cos() * stretch * sign, -angle.sin() / stretch
     c, d = angle.sin() * stretch * sign, angle.cos() / stretch
@@ -57,7 +61,13 @@ def random_crops(bank: Bank, targets: Targets, side: int, rough: float) -> tuple
     """Crops, a `rough` share of them degraded, and targets with places from -1 to 1 across each."""
     count, size = len(targets), bank.size_of(targets.picture)
     centre, reach = _box_in_pixels(bank, targets)
-    turn, unturn, mirrored = random_turns(count, 0.22)
+    # Filmed from above, a lying pet may point in any direction.
+    is_lying = (targets.body[:, BODY_POSTURES.index("lying")] == 1) & ~(targets.tilted > 0)
+    is_overhead = is_lying & chance(OVERHEAD_SHARE, count)
+    angles = torch.where(
+        is_overhead, uniform(-torch.pi, torch.pi, count), sample_roll_angles(count, 0.22)
+    )
+    turn, unturn, mirrored = random_turns(angles)
     # From here on, pixels are counted from the box's centre, after the turn.
     reach = turned_reach(turn, reach)
     room = torch.stack([centre, size - centre], 1)
@@ -86,6 +96,7 @@ def random_crops(bank: Bank, targets: Targets, side: int, rough: float) -> tuple
         points=points.take_along_dim(order[..., None], 1),
         trust=(targets.trust * (0.2 + 0.8 * in_view)).gather(1, order),
         visible=(targets.visible * in_view).gather(1, order),
+        tilted=torch.where(is_overhead, 0, targets.tilted),
     )
     crops, moved_targets = rotate_heads(bank.cut(targets.picture, view, side), moved_targets)
     crops *= inside(window, side)

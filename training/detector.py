@@ -9,9 +9,11 @@ from box_labels import compute_negative_weight, read_box_labels
 from device import DEVICE, floats, half_precision
 from fit import create_fine_tuning_run, fit
 from networks import DETECTOR_SIDE, DETECTOR_STRIDE, Detector, cell_centres
-from pets import gather_pets
+from pets import Pet, gather_pets
 from pretrained import CALIBRATION_IMAGE_COUNT, load_imagenet_weights
+from pseudo_labels import PSEUDO_LABELS_PATH, compute_hard_pet_weights, read_pseudo_labels
 from scenes import Scenes, pets_by_picture, plain_scenes, random_scenes
+from targets import labelled_targets
 
 CELLS = cell_centres(DETECTOR_SIDE // DETECTOR_STRIDE).to(DEVICE)
 HALF_CELL = DETECTOR_STRIDE / DETECTOR_SIDE
@@ -73,8 +75,19 @@ def _figures(network: nn.Module, bank: Bank, table: Tensor, pictures: Tensor) ->
     }
 
 
+def _compute_positive_weights(bank: Bank, pets: list[Pet]) -> Tensor:
+    """Each picture gets the sampling weight of its hardest pet, or 0 if it has no pet."""
+    targets = labelled_targets(bank, pets)
+    weights = torch.ones_like(targets.dog)
+    if PSEUDO_LABELS_PATH.exists():
+        weights = compute_hard_pet_weights(targets, read_pseudo_labels(pets))
+    return weights.new_zeros(len(bank.pictures)).scatter_reduce(0, targets.picture, weights, "amax")
+
+
 def train_detector(bank: Bank, minutes: float, batch_size: int) -> None:
-    table = pets_by_picture(bank, gather_pets(bank.pictures))
+    pets = gather_pets(bank.pictures)
+    table = pets_by_picture(bank, pets)
+    positive_weights = _compute_positive_weights(bank, pets)
     validation = floats([picture.validation for picture in bank.pictures]).bool()
     pet_free = floats([not picture.marks for picture in bank.pictures]).bool()
     box_labels = read_box_labels()
@@ -84,7 +97,11 @@ def train_detector(bank: Bank, minutes: float, batch_size: int) -> None:
     has_pet, has_dog = table[:, 0, 5] > 0, table[:, 0, 4] > 0
     cats, dogs, empty = (
         F.normalize(kind.float() * ~validation, p=1, dim=0)
-        for kind in (has_pet & ~has_dog, has_dog, pet_free * negative_weights)
+        for kind in (
+            positive_weights * ~has_dog,
+            positive_weights * has_dog,
+            pet_free * negative_weights,
+        )
     )
     weights = (cats + dogs) * (1 - PET_FREE_SHARE) / 2 + empty * PET_FREE_SHARE
     network = Detector().to(DEVICE)

@@ -9,6 +9,9 @@ from torch import Tensor
 from device import DEVICE, chance, normal, uniform
 from networks import PIXEL_MEAN, PIXEL_SCALE
 
+# Relative to the size of the window that fades out.
+FADE_WIDTH_RATIO = 0.18
+
 
 def normalise(pixels: Tensor) -> Tensor:
     return ((pixels - PIXEL_MEAN) / PIXEL_SCALE).contiguous(memory_format=torch.channels_last)
@@ -41,6 +44,17 @@ def inside(windows: Tensor, side: int) -> Tensor:
     steps = (torch.arange(side, device=DEVICE) + 0.5) * 2 / side - 1
     spans = (steps > windows[:, :2, None]) & (steps < windows[:, 2:, None])
     return (spans[:, 0, None, :] & spans[:, 1, :, None])[:, None]
+
+
+def blend(foregrounds: Tensor, backgrounds: Tensor, windows: Tensor) -> Tensor:
+    """Shows each foreground inside its window, and fades it into the background outside it."""
+    side = foregrounds.shape[-1]
+    steps = (torch.arange(side, device=DEVICE) + 0.5) * 2 / side - 1
+    starts, ends = windows[:, :2, None], windows[:, 2:, None]
+    distances = torch.maximum(starts - steps, steps - ends) / (ends - starts)
+    opacities = (1 - distances / FADE_WIDTH_RATIO).clamp(0, 1)
+    masks = opacities[:, 0, None, :] * opacities[:, 1, :, None]
+    return backgrounds.lerp(foregrounds, masks[:, None])
 
 
 def occlude(pixels: Tensor, noses: Tensor) -> Tensor:

@@ -4,14 +4,20 @@ import torch
 from torch import Tensor
 
 from bank import Bank
+from catalogue import is_only_clip_of_group, training_clips
 from crops import legible, random_crops
 from device import DEVICE, half_precision
 from fit import create_fine_tuning_run, fit
 from networks import CROP_SIDE, KeypointNet, read_pose
-from pets import gather_pets
+from pets import Pet, gather_pets
 from pose_loss import pose_figures, pose_loss
 from pretrained import CALIBRATION_IMAGE_COUNT, load_imagenet_weights
-from pseudo_labels import PSEUDO_LABELS_PATH, fill_missing_labels, read_pseudo_labels
+from pseudo_labels import (
+    PSEUDO_LABELS_PATH,
+    compute_hard_pet_weights,
+    fill_missing_labels,
+    read_pseudo_labels,
+)
 from targets import Targets, decoys, labelled_targets
 
 NEGATIVE_SHARE = 0.15
@@ -23,7 +29,7 @@ CLASS_BALANCE_EXPONENT = 0.4
 def _compute_sampling_weights(bank: Bank, targets: Targets) -> Tensor:
     """Cats and dogs get half each. Rare postures and pets with more labels are oversampled."""
     has_label, has_known_posture = targets.body.sum(1), targets.body[:, :-1].sum(1)
-    weights = 0.3 + 0.4 * has_label + has_known_posture + 1.5 * targets.trust.mean(1)
+    weights = 0.3 + 0.4 * has_label + has_known_posture + 5 * targets.trust.mean(1)
     weights *= 1 + 2 * targets.tilted.nan_to_num()
     # The frames of one clip are near duplicates.
     weights *= torch.where(targets.from_clip, 0.6, 1)
@@ -37,19 +43,34 @@ def _compute_sampling_weights(bank: Bank, targets: Targets) -> Tensor:
     return weights
 
 
-def train_keypoints(bank: Bank, minutes: float, batch_size: int) -> None:
+def _remove_single_clip_postures(bank: Bank, pets: list[Pet]) -> None:
+    """These clips then show the posture model how the keypoint model errs on unfamiliar pets."""
+    paths = {str(clip["file"]) for clip in training_clips() if is_only_clip_of_group(clip)}
+    for pet in pets:
+        if bank.pictures[pet.picture].path in paths:
+            pet.postures = []
+
+
+def train_keypoints(
+    bank: Bank, minutes: float, batch_size: int, use_all_postures: bool = False
+) -> None:
     pets = gather_pets(bank.pictures)
+    if not use_all_postures:
+        _remove_single_clip_postures(bank, pets)
     positives = labelled_targets(bank, pets)
     negatives, negative_weights = decoys(bank, pets)
     negative_weights *= ~negatives.validation
+    positive_weights = _compute_sampling_weights(bank, positives)
+    if PSEUDO_LABELS_PATH.exists():
+        predictions = read_pseudo_labels(pets)
+        positive_weights *= compute_hard_pet_weights(positives, predictions).sqrt()
+        positives = fill_missing_labels(positives, predictions)
     weights = torch.cat(
         [
-            _compute_sampling_weights(bank, positives) * (1 - NEGATIVE_SHARE),
+            positive_weights / positive_weights.sum() * (1 - NEGATIVE_SHARE),
             negative_weights / negative_weights.sum() * NEGATIVE_SHARE,
         ]
     )
-    if PSEUDO_LABELS_PATH.exists():
-        positives = fill_missing_labels(positives, read_pseudo_labels(pets))
     targets = positives + negatives
     network = KeypointNet().to(DEVICE)
 

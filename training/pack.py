@@ -44,7 +44,7 @@ def _shrink(picture: Picture) -> bytes:
     side = _longer_side(picture, *image.size)
     image.thumbnail((side, side), Image.Resampling.BICUBIC)
     encoded = io.BytesIO()
-    image.save(encoded, "WEBP", quality=60, method=2)
+    image.save(encoded, "JPEG", quality=85)
     return encoded.getvalue()
 
 

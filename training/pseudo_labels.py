@@ -23,6 +23,9 @@ MIN_VISIBILITY = 0.5
 MIN_POSTURE_PROBABILITY = 0.9
 # Relative to the loss weight of a keypoint that a person labelled.
 KEYPOINT_WEIGHT = 0.4
+# A likelier miss may be a wrong label, so it adds no weight.
+MAX_MISS_PROBABILITY = 0.2
+MAX_HARD_PET_WEIGHT = 4
 
 
 @torch.no_grad()
@@ -37,6 +40,8 @@ def predict_labels(network: nn.Module, bank: Bank, targets: Targets) -> dict[str
         "points": (points + mirrored_points) / 2 * scale + shift,
         "mirror_distances": (points - mirrored_points).norm(dim=2),
         "visibilities": ((plain.visible + mirrored.visible[:, MIRRORED_KEYPOINTS]) / 2).sigmoid(),
+        "presences": ((plain.present + mirrored.present) / 2).sigmoid(),
+        "dog_probabilities": ((plain.dog + mirrored.dog) / 2).sigmoid(),
         "postures": (plain.body.softmax(1) + mirrored.body.softmax(1)) / 2,
     }
 
@@ -58,6 +63,13 @@ def read_pseudo_labels(pets: list[Pet]) -> dict[str, Tensor]:
     if saved["names"] != [pet.name for pet in pets]:
         raise ValueError(f"{PSEUDO_LABELS_PATH} lists other pets: run `train.py pseudo-labels`")
     return dict(saved["columns"])
+
+
+def compute_hard_pet_weights(targets: Targets, predictions: dict[str, Tensor]) -> Tensor:
+    """Sampling weights that favour pets that the model misses or takes for the other species."""
+    species_probabilities = 1 - (predictions["dog_probabilities"] - targets.dog).abs()
+    miss_probabilities = 1 - predictions["presences"] * species_probabilities
+    return 1 + (MAX_HARD_PET_WEIGHT - 1) * (miss_probabilities / MAX_MISS_PROBABILITY).clamp(max=1)
 
 
 def fill_missing_labels(targets: Targets, predictions: dict[str, Tensor]) -> Targets:

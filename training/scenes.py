@@ -7,9 +7,9 @@ import torch
 from torch import Tensor
 
 from bank import Bank
-from crops import random_turns, turned_reach
+from crops import random_turns, sample_roll_angles, turned_reach
 from device import chance, floats, uniform
-from footage import blur, inside, normalise, relight
+from footage import blend, blur, inside, normalise, relight
 from networks import DETECTOR_SIDE
 from pets import Pet
 
@@ -61,7 +61,7 @@ def random_scenes(bank: Bank, table: Tensor, pictures: Tensor, backdrops: Tensor
     scale = zoom.exp() * 2 / size.amax(1, keepdim=True)
     extent = size * scale / 2
     place = uniform(-1, 1, count, 2) * ((screen - extent).abs() + 0.05)
-    turn, unturn, _ = random_turns(count, 0.14)
+    turn, unturn, _ = random_turns(sample_roll_angles(count, 0.14))
     unturn = unturn / scale[..., None]
     view = torch.cat([unturn, size[..., None] / 2 - unturn @ place[..., None]], 2)
     window = torch.cat([(place - extent).maximum(-screen), (place + extent).minimum(screen)], 1)
@@ -70,9 +70,12 @@ def random_scenes(bank: Bank, table: Tensor, pictures: Tensor, backdrops: Tensor
     backdrop = bank.cut_upright(
         backdrops, behind / 2, behind.amin(1, keepdim=True) / 2, DETECTOR_SIDE
     )
-    around = inside(torch.cat([-screen, screen], 1) * chance(0.75, count, 1), DETECTOR_SIDE)
     frames = bank.cut(pictures, view, DETECTOR_SIDE)
-    frames = torch.where(inside(window, DETECTOR_SIDE), frames, backdrop * around)
+    # With a sharp edge, the detector could learn that small pets only occur inside rectangles.
+    frames = blend(frames, backdrop, torch.cat([place - extent, place + extent], 1))
+    has_backdrop = chance(0.75, count, 1)
+    lit_area = torch.where(has_backdrop, torch.cat([-screen, screen], 1), window)
+    frames *= inside(lit_area, DETECTOR_SIDE)
 
     first, second = ((rows[..., :4].unflatten(2, (2, 2)) * 2 - 1) * extent[:, None, None]).unbind(2)
     centre = (first + second) / 2 @ turn.mT + place[:, None]

@@ -2,6 +2,8 @@
 
 import argparse
 import random
+from collections.abc import Callable
+from functools import partial
 
 from bank import Bank
 from box_labelling import label_boxes
@@ -10,7 +12,11 @@ from keypoints import train_keypoints
 from pseudo_labels import write_pseudo_labels
 
 LABELLING = {"boxes": label_boxes, "pseudo-labels": write_pseudo_labels}
-TRAINING = {"keypoints": train_keypoints, "detector": train_detector}
+TRAINING: dict[str, Callable[[Bank, float, int], None]] = {
+    "detector": train_detector,
+    "keypoints": train_keypoints,
+    "keypoints-all-postures": partial(train_keypoints, use_all_postures=True),
+}
 
 
 def main() -> None:

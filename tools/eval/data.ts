@@ -6,6 +6,7 @@ import { gunzipSync } from 'node:zlib';
 import type { PostureClass, Species } from '@/pipeline/types';
 
 const DATA = path.join(__dirname, '../../../shared/data');
+const TRAINING = path.join(__dirname, '../../training');
 const PHOTO_VALIDATION_SHARE = 0.1;
 const CLIP_VALIDATION_SHARE = 0.3;
 /** Validation has thousands of photos; this many of each table and species keeps a run short. */
@@ -70,9 +71,19 @@ function inSplit(split: Split, row: { split: string }, key: string, share: numbe
     : row.split === 'train' && hashOf(key)[0] < 256 * share;
 }
 
+function readClips(index: string, directory: string): Clip[] {
+  const rows = parseLines<Clip>(readFileSync(index));
+  return rows.map((clip) => ({ ...clip, file: path.join(directory, `${clip.id}.mp4`) }));
+}
+
+/** The data's clips, and the extra training clips that `unpack_extra.py` has unpacked. */
 export function allClips(): Clip[] {
-  const rows = parseLines<Clip>(readFileSync(path.join(DATA, 'clips.jsonl')));
-  return rows.map((clip) => ({ ...clip, file: path.join(DATA, 'clips', `${clip.id}.mp4`) }));
+  const clips = readClips(path.join(DATA, 'clips.jsonl'), path.join(DATA, 'clips'));
+  const extraClips = readClips(
+    path.join(TRAINING, 'labels/extra_clips.jsonl'),
+    path.join(TRAINING, 'work/extra'),
+  );
+  return [...clips, ...extraClips.filter(({ file }) => existsSync(file))];
 }
 
 /** A pet with several clips would dominate the validation figures, so it is trained on. */

@@ -5,7 +5,12 @@ import torch
 
 from names import BODY_POSTURES
 from networks import POINTS
-from pseudo_labels import KEYPOINT_WEIGHT, fill_missing_labels
+from pseudo_labels import (
+    KEYPOINT_WEIGHT,
+    MAX_HARD_PET_WEIGHT,
+    compute_hard_pet_weights,
+    fill_missing_labels,
+)
 from targets import Targets
 
 
@@ -64,3 +69,17 @@ def test_a_pet_on_its_feet_may_be_standing_or_walking():
     filled = fill_missing_labels(UNLABELLED, predictions)
 
     assert filled.body.equal(create_posture_row(standing=0.5, walking=0.5))
+
+
+@pytest.mark.parametrize(
+    ("presence", "dog_probability", "expected"),
+    [(1.0, 0.0, 1), (0.3, 0.0, MAX_HARD_PET_WEIGHT), (1.0, 0.7, MAX_HARD_PET_WEIGHT)],
+)
+def test_a_cat_is_oversampled_if_missed_or_taken_for_a_dog(presence, dog_probability, expected):
+    cat = replace(UNLABELLED, dog=torch.zeros(1))
+    predictions = {
+        "presences": torch.tensor([presence]),
+        "dog_probabilities": torch.tensor([dog_probability]),
+    }
+
+    assert compute_hard_pet_weights(cat, predictions).item() == expected
