@@ -15,7 +15,7 @@ from networks import (
     PIXEL_SCALE,
     cell_centres,
 )
-from posture_net import ROW, calibrated, describe
+from posture_net import ROW, add_biases, describe
 from translate import translate
 
 DETECTIONS = 6
@@ -77,7 +77,7 @@ def detector_graph(network: nn.Module, frame: tf.Tensor) -> tf.Tensor:
 
 
 def posture_graph(network: nn.Module, window: tf.Tensor) -> tf.Tensor:
-    return tf.nn.softmax(calibrated(translate(network, *describe(window, tf.experimental.numpy))))
+    return tf.nn.softmax(add_biases(translate(network, *describe(window, tf.experimental.numpy))))
 
 
 def convert(graph: Callable[..., tf.Tensor], network: nn.Module, *inputs: tf.TensorSpec) -> bytes:

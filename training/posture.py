@@ -20,7 +20,7 @@ BATCH = 256
 EVIDENCE_NOISE = 0.6
 GAIT_DOUBT = 0.1
 ON_FEET = [BODY_AT - VISIBLE_AT + index for index in ON_FEET_INDICES]
-SHARES = {"clips": 0.25, "photos": 0.4, "puppet": 0.35}
+SHARES = {"clips": 0.45, "photos": 0.33, "puppet": 0.22}
 
 
 def refilm(rows: Tensor) -> Tensor:

@@ -30,10 +30,15 @@ STRIDE_PAIRS = [
     )
 ]
 EVIDENCE = len(BODY_POSTURES) + 2
-# Training adds noise that real windows lack, so the exported logits are scaled up by this.
-LOGIT_SCALE = 5.0
-# Added to the logits, as chosen by cross-validation on the training clips.
-LOGIT_BIASES = {"walking": 0.8, "getting_up": 0.5, "unknown": -1.0}
+# Added to the logits, as chosen by validation and by cross-validation on the training clips.
+LOGIT_BIASES = {
+    "walking": 1.0,
+    "getting_up": 0.5,
+    "stretching": 1.0,
+    "crouching": 0.7,
+    "head_tilt": 1.7,
+    "unknown": -1.5,
+}
 
 
 def describe(window: Any, ops: Any) -> tuple[Any, Any, Any]:
@@ -123,5 +128,5 @@ class PostureNet(nn.Module):
         return self.direct(evidence) + self.correct(mixed)
 
 
-def calibrated(logits: Any) -> Any:
-    return (logits + np.array([LOGIT_BIASES.get(name, 0) for name in POSTURES], "f4")) * LOGIT_SCALE
+def add_biases(logits: Any) -> Any:
+    return logits + np.array([LOGIT_BIASES.get(name, 0) for name in POSTURES], "f4")

@@ -1,5 +1,4 @@
-import { Settler } from './posture/settle';
-import { createWindow } from './posture/window';
+import { PostureClassifier } from './posture/classifier';
 import { LOST_AFTER_MS } from './sampling';
 import type { Sample } from './types';
 import type { ModelFrame, Models } from './vision/models';
@@ -13,8 +12,7 @@ export interface PetReader {
 /** The vision and posture stages together, for one camera session or one video. */
 export function createPetReader(models: Models): PetReader {
   const tracker = new Tracker(models);
-  let slide = createWindow();
-  let settler = new Settler();
+  let classifier = new PostureClassifier(models.posture);
   let petNumber = 0;
   let seenT = -Infinity;
 
@@ -23,18 +21,17 @@ export function createPetReader(models: Models): PetReader {
       const { t } = frame;
       const track = await tracker.follow(frame);
       if (track ? track.petNumber !== petNumber : t - seenT >= LOST_AFTER_MS) {
-        slide = createWindow();
-        settler = new Settler();
+        classifier = new PostureClassifier(models.posture);
       }
       if (track) {
         petNumber = track.petNumber;
         seenT = t;
-        settler.add(await models.posture([slide(track.latest)]));
+        await classifier.addObservation(track.latest);
       } else {
-        settler.miss();
+        classifier.addMiss();
       }
       const pose = track?.poseIn(frame.picture) ?? null;
-      return { t, pose, posture: settler.posture, postureConfidence: settler.confidence };
+      return { t, pose, posture: classifier.posture, postureConfidence: classifier.confidence };
     },
   };
 }

@@ -38,7 +38,9 @@ export function sceneModels() {
       return Promise.resolve(values);
     },
     posture: () =>
-      Promise.resolve(Float32Array.from(POSTURES, (name) => Number(name === looked?.posture))),
+      Promise.resolve(
+        Float32Array.from(POSTURES, (name) => Number(name === (looked?.posture ?? 'unknown'))),
+      ),
   };
   return { scene, models };
 }

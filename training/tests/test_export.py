@@ -10,7 +10,7 @@ from export import EXPORTS
 from footage import normalise
 from graphs import convert
 from networks import CROP_SIDE, DETECTOR_SIDE
-from posture_net import ROW, calibrated, describe
+from posture_net import ROW, add_biases, describe
 
 
 def exported(name, *example):
@@ -70,5 +70,5 @@ def test_the_detector_gives_its_best_cell_first(frame):
 def test_postures_match():
     network, run = exported("posture")
     window = torch.randn(1, 8, ROW) * 3
-    expected = tf.nn.softmax(calibrated(network(*describe(window, torch)).numpy()))
+    expected = tf.nn.softmax(add_biases(network(*describe(window, torch)).numpy()))
     np.testing.assert_allclose(run(window.numpy()), expected, atol=0.005)

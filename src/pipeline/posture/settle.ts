@@ -5,7 +5,6 @@ export const SAMPLES_TO_SETTLE = 6;
 /** A posture counts as changed only after six confident samples of it in a row. */
 export class Settler {
   posture: PostureClass | null = null;
-  confidence = 0;
   private leader = -1;
   private streak = 0;
 
@@ -15,12 +14,10 @@ export class Settler {
     this.streak = leader === this.leader ? this.streak + 1 : 1;
     this.leader = leader;
     if (leader >= 0 && this.streak >= SAMPLES_TO_SETTLE) this.posture = POSTURES[leader];
-    this.confidence = this.posture ? probabilities[POSTURES.indexOf(this.posture)] : 0;
   }
 
   /** A sample without the pet breaks the row. */
   miss(): void {
     this.streak = 0;
-    this.confidence = 0;
   }
 }

@@ -4,8 +4,8 @@ import type { Observation } from './observe';
 
 // The two models' logits are pooled with weights fitted on validation photos.
 const PRESENCE_WEIGHT = 0.5;
-const DETECTOR_WEIGHT = 0.8;
-const DOUBT = 0.6;
+const DETECTOR_WEIGHT = 1.4;
+const DOUBT = 0.3;
 /**
  * A track's prior keeps it alive through blurred or occluded frames. It grows only with logits above
  * `CONFIDENT_LOGIT`, so that one false positive does not sustain a track.
@@ -19,6 +19,8 @@ const UNSEEN_LOGIT = -1.5;
 const MAX_LOGIT = 5;
 const PRESENCE_MEMORY_MS = 150;
 const SPECIES_MEMORY_MS = 4000;
+/** The detector runs once for this many observations, so both models get an equal say. */
+const DETECTION_SPECIES_VOTES = 9;
 
 export function sigmoid(logit: number): number {
   return 1 / (1 + Math.exp(-logit));
@@ -76,6 +78,6 @@ export class Belief {
 
   addDetection(detection: Detection | undefined): void {
     this.detectorLogit = detection?.petLogit ?? UNSEEN_LOGIT;
-    this.dogVotes += bounded(detection?.dogLogit ?? 0) * 3;
+    this.dogVotes += bounded(detection?.dogLogit ?? 0) * DETECTION_SPECIES_VOTES;
   }
 }
