@@ -96,7 +96,7 @@ def train_detector(bank: Bank, minutes: float, batch_size: int) -> None:
     )
     has_pet, has_dog = table[:, 0, 5] > 0, table[:, 0, 4] > 0
     cats, dogs, empty = (
-        F.normalize(kind.float() * ~validation, p=1, dim=0)
+        F.normalize(kind * ~validation, p=1, dim=0)
         for kind in (
             positive_weights * ~has_dog,
             positive_weights * has_dog,

@@ -7,7 +7,7 @@ import torch.nn.functional as F
 from torch import Tensor
 
 from device import DEVICE, chance, normal, uniform
-from networks import PIXEL_MEAN, PIXEL_SCALE
+from networks import PIXEL_MEAN, PIXEL_SCALE, compute_axis_centres
 
 # Relative to the size of the window that fades out.
 FADE_WIDTH_RATIO = 0.18
@@ -41,15 +41,14 @@ def blur(pixels: Tensor, coarsest: float) -> Tensor:
 
 def inside(windows: Tensor, side: int) -> Tensor:
     """A mask of each window's pixels; its corners run from -1 to 1."""
-    steps = (torch.arange(side, device=DEVICE) + 0.5) * 2 / side - 1
+    steps = compute_axis_centres(side, DEVICE)
     spans = (steps > windows[:, :2, None]) & (steps < windows[:, 2:, None])
     return (spans[:, 0, None, :] & spans[:, 1, :, None])[:, None]
 
 
 def blend(foregrounds: Tensor, backgrounds: Tensor, windows: Tensor) -> Tensor:
     """Shows each foreground inside its window, and fades it into the background outside it."""
-    side = foregrounds.shape[-1]
-    steps = (torch.arange(side, device=DEVICE) + 0.5) * 2 / side - 1
+    steps = compute_axis_centres(foregrounds.shape[-1], DEVICE)
     starts, ends = windows[:, :2, None], windows[:, 2:, None]
     distances = torch.maximum(starts - steps, steps - ends) / (ends - starts)
     opacities = (1 - distances / FADE_WIDTH_RATIO).clamp(0, 1)

@@ -43,9 +43,14 @@ def read_pose(outputs: tuple[Tensor, ...]) -> Pose:
     return Pose(heatmaps, places, visible, present[:, 0], dog[:, 0], tilted[:, 0], body)
 
 
+def compute_axis_centres(side: int, device: torch.device | None = None) -> Tensor:
+    """The centres of `side` equal cells along one axis, from -1 to 1."""
+    return (torch.arange(side, device=device) + 0.5) * 2 / side - 1
+
+
 def cell_centres(side: int) -> Tensor:
     """(x, y) of each cell of a square grid, row by row, from -1 to 1."""
-    steps = (torch.arange(side) + 0.5) * 2 / side - 1
+    steps = compute_axis_centres(side)
     return torch.stack(torch.meshgrid(steps, steps, indexing="xy"), -1).flatten(0, 1)
 
 

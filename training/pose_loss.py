@@ -8,7 +8,7 @@ from bank import Bank
 from crops import plain_crops
 from device import DEVICE, half_precision
 from names import ON_FEET_INDICES, SPECIES
-from networks import HEATMAP_REACH, POINTS, Pose, read_pose
+from networks import HEATMAP_REACH, POINTS, Pose, compute_axis_centres, read_pose
 from targets import Targets
 
 HEATMAP_SPREAD = 0.065
@@ -24,8 +24,7 @@ def _yes_no(logits: Tensor, answers: Tensor) -> Tensor:
 
 
 def pose_loss(pose: Pose, targets: Targets) -> Tensor:
-    side = pose.heatmaps.shape[-1]
-    steps = ((torch.arange(side, device=DEVICE) + 0.5) * 2 / side - 1) * HEATMAP_REACH
+    steps = compute_axis_centres(pose.heatmaps.shape[-1], DEVICE) * HEATMAP_REACH
     places = torch.cat([targets.points, targets.box.unflatten(1, (2, 2))], 1)
     places = places.clamp(steps[0], steps[-1])
     trust = torch.cat([targets.trust, targets.present[:, None].expand(-1, 2) * 1.5], 1)
