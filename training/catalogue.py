@@ -9,6 +9,7 @@ from typing import Any
 
 from PIL import Image
 
+from coco import COCO_SET, parse_pet_boxes, read_coco_photos
 from extra_data import read_extra_clips, read_extra_photos
 from names import DATA, KEYPOINTS, LABELS
 
@@ -95,6 +96,18 @@ def _list_extra_pictures() -> list[Picture]:
     return pictures
 
 
+def _list_coco_pictures() -> list[Picture]:
+    """None is used for validation, because the pet-free ones were chosen for being hard."""
+    if COCO_SET.startswith(EXCLUDED_SETS):
+        return []
+    pictures = []
+    for photo in read_coco_photos():
+        boxes = parse_pet_boxes(photo.label_path.read_text())
+        marks = [Mark(COCO_SET, species, box) for species, box in boxes]
+        pictures.append(Picture(photo.key, str(photo.path), validation=False, marks=marks))
+    return pictures
+
+
 def photos(unpacked: Path) -> list[Picture]:
     rows = [
         json.loads(line)
@@ -115,7 +128,8 @@ def photos(unpacked: Path) -> list[Picture]:
         path = DATA / "photos" / row["file"] if "file" in row else unpacked / f"{row['blob']}.jpg"
         new = Picture(key, str(path), in_validation(key, PHOTO_VALIDATION_SHARE))
         pictures.setdefault(key, new).marks += _marks(row, path)
-    pictures.update({picture.key: picture for picture in _list_extra_pictures()})
+    for picture in _list_extra_pictures() + _list_coco_pictures():
+        pictures[picture.key] = picture
     for line in OWN_POSTURES.read_text().splitlines():
         key, corners, postures = line.split("\t")
         if key in pictures:

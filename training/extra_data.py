@@ -11,6 +11,8 @@ REPOSITORY_BY_PHOTO_SET = {
     "dog_emotions": "sumit-158/Dog-emotion-images",
     "dog_video_frames": "eternaki/group-project",
     "flickr8k": "tnagire1/flickr8k_dataset",
+    "pawpularity": "jamesY777/petfinder-pawpularity-score",
+    "pet_adoption": "ChiaYing0/deep_learning_project",
 }
 
 

@@ -5,6 +5,7 @@ import pytest
 
 from box_labels import read_box_labels
 from catalogue import OWN_POSTURES, clip_frames, is_validation_clip
+from coco import read_coco_photos
 from extra_data import read_extra_clips, read_extra_photos
 from names import DATA
 from pets import MIN_DETECTION_SCORE
@@ -32,7 +33,7 @@ def test_a_pet_with_several_clips_is_never_used_for_validation():
 
 @requires_data
 def test_every_extra_photo_and_clip_frame_has_a_box_label():
-    keys = {picture.key for picture in [*read_extra_photos(), *clip_frames()]}
+    keys = {picture.key for picture in [*read_extra_photos(), *read_coco_photos(), *clip_frames()]}
 
     assert keys - read_box_labels().keys() == set()
 

@@ -9,8 +9,8 @@ from tilt_target import compute_tilt_target
 BOX = [0.1, 0.1, 0.9, 0.9]
 
 
-def compute_target(mark):
-    picture = Picture("key", "path", False, [Mark("voc", "dog", BOX), mark])
+def compute_target(mark, source="voc"):
+    picture = Picture("key", "path", False, [Mark(source, "dog", BOX), mark])
     [pet] = list_pets(picture, [0, 0, 0, 0, 0])
     return compute_tilt_target(pet, np.array([200, 200]))
 
@@ -38,3 +38,7 @@ def test_level_ears_are_a_negative():
 
 def test_sloping_ears_give_no_target():
     assert math.isnan(compute_target(create_ear_mark(0.3)))
+
+
+def test_another_posture_in_a_set_checked_for_tilts_is_a_negative():
+    assert compute_target(Mark("own", "dog", BOX, postures=["sitting"]), "pawpularity") == 0
