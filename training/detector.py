@@ -13,7 +13,6 @@ from pets import Pet, gather_pets
 from pretrained import CALIBRATION_IMAGE_COUNT, load_imagenet_weights
 from pseudo_labels import PSEUDO_LABELS_PATH, compute_hard_pet_weights, read_pseudo_labels
 from scenes import Scenes, pets_by_picture, plain_scenes, random_scenes
-from targets import labelled_targets
 
 CELLS = cell_centres(DETECTOR_SIDE // DETECTOR_STRIDE).to(DEVICE)
 HALF_CELL = DETECTOR_STRIDE / DETECTOR_SIDE
@@ -77,11 +76,12 @@ def _figures(network: nn.Module, bank: Bank, table: Tensor, pictures: Tensor) ->
 
 def _compute_positive_weights(bank: Bank, pets: list[Pet]) -> Tensor:
     """Each picture gets the sampling weight of its hardest pet, or 0 if it has no pet."""
-    targets = labelled_targets(bank, pets)
-    weights = torch.ones_like(targets.dog)
+    is_dog = floats([pet.species == "dog" for pet in pets])
+    pictures = torch.tensor([pet.picture for pet in pets], device=DEVICE)
+    weights = torch.ones_like(is_dog)
     if PSEUDO_LABELS_PATH.exists():
-        weights = compute_hard_pet_weights(targets, read_pseudo_labels(pets))
-    return weights.new_zeros(len(bank.pictures)).scatter_reduce(0, targets.picture, weights, "amax")
+        weights = compute_hard_pet_weights(is_dog, read_pseudo_labels(pets))
+    return weights.new_zeros(len(bank.pictures)).scatter_reduce(0, pictures, weights, "amax")
 
 
 def train_detector(bank: Bank, minutes: float, batch_size: int) -> None:

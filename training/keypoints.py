@@ -63,7 +63,7 @@ def train_keypoints(
     positive_weights = _compute_sampling_weights(bank, positives)
     if PSEUDO_LABELS_PATH.exists():
         predictions = read_pseudo_labels(pets)
-        positive_weights *= compute_hard_pet_weights(positives, predictions).sqrt()
+        positive_weights *= compute_hard_pet_weights(positives.dog, predictions).sqrt()
         positives = fill_missing_labels(positives, predictions)
     weights = torch.cat(
         [

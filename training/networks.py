@@ -20,6 +20,8 @@ KEYPOINT_EXPANSION_RATIOS = (1, 3, 3, 4, 4, 5, 5)
 DETECTOR_EXPANSION_RATIOS = (1, 2, 3, 3, 4, 4, 4)
 # A heatmap's outermost cells stand for places past the crop, so that a box can outgrow it.
 HEATMAP_REACH = 1.1
+# Chosen on validation photos. A higher weight finds slightly more keypoints, but they jitter more.
+PEAK_WEIGHT = 4
 
 
 class Pose(NamedTuple):
@@ -76,6 +78,20 @@ class Merge(nn.Module):
         return self.mix(self.coarse(coarse) + self.fine(fine))
 
 
+class PeakEmphasis(nn.Module):
+    """Favours the 3 x 3 cells around a heatmap's highest peak, and keeps their proportions.
+
+    Without it, a heatmap with a peak on each of two paws gives a point between them.
+    """
+
+    def __init__(self) -> None:
+        super().__init__()
+        self.local_maximum = nn.MaxPool2d(3, stride=1, padding=1)
+
+    def forward(self, heatmaps: Tensor) -> Tensor:
+        return heatmaps + self.local_maximum(heatmaps) * PEAK_WEIGHT
+
+
 class SoftArgmax(nn.Module):
     cells: Tensor
 
@@ -84,7 +100,7 @@ class SoftArgmax(nn.Module):
         self.register_buffer("cells", cell_centres(side) * HEATMAP_REACH, persistent=False)
 
     def forward(self, heatmaps: Tensor) -> Tensor:
-        return (heatmaps.flatten(2).float().softmax(2)[..., None] * self.cells).sum(2)
+        return (heatmaps.flatten(2).softmax(2)[..., None] * self.cells).sum(2)
 
 
 class PoseHead(nn.Module):
@@ -93,7 +109,7 @@ class PoseHead(nn.Module):
     def __init__(self, width: int, side: int, summary: int) -> None:
         super().__init__()
         self.heatmaps = nn.Conv2d(width, POINTS + 2, 1)
-        self.places = SoftArgmax(side)
+        self.places = nn.Sequential(PeakEmphasis(), SoftArgmax(side))
         shape = nn.Linear((POINTS + 2) * 2, 128)
         with torch.no_grad():
             # Some units start on the face's own shape, where a tilt is only a few pixels.
@@ -106,8 +122,8 @@ class PoseHead(nn.Module):
 
     def forward(self, features: Tensor, summary: Tensor) -> tuple[Tensor, ...]:
         heatmaps = self.heatmaps(features)
-        places = self.places(heatmaps)
-        logits = self.judge(self.look(summary) + self.shape(places.detach()))
+        places = self.places(heatmaps.detach().float())
+        logits = self.judge(self.look(summary) + self.shape(places))
         return heatmaps, places, logits
 
 

@@ -30,11 +30,13 @@ def pose_loss(pose: Pose, targets: Targets) -> Tensor:
     trust = torch.cat([targets.trust, targets.present[:, None].expand(-1, 2) * 1.5], 1)
     across, down = (-(((steps - places[..., None]) / HEATMAP_SPREAD) ** 2) / 2).softmax(3).unbind(2)
     wanted = (down[..., None] * across[..., None, :]).flatten(2)
-    spread = F.kl_div(pose.heatmaps.flatten(2).log_softmax(2), wanted, reduction="none").sum(2)
+    log_probabilities = pose.heatmaps.flatten(2).log_softmax(2)
+    spread = F.kl_div(log_probabilities, wanted, reduction="none").sum(2)
+    mean_places = log_probabilities.exp() @ torch.cartesian_prod(steps, steps).flip(1)
     # Any mix of a label's accepted postures is correct.
     body = -((targets.body * pose.body.softmax(1)).sum(1) + 1e-4).log()
     return (
-        _mean(spread + 4 * (pose.places - places).abs().sum(2), trust)
+        _mean(spread + 4 * (mean_places - places).abs().sum(2), trust)
         + _mean(body, targets.body.sum(1) > 0) * 1.5
         + _yes_no(pose.present, targets.present) * 2
         + _yes_no(pose.dog, torch.where(targets.present > 0, targets.dog, torch.nan)) * 1.5

@@ -65,9 +65,9 @@ def read_pseudo_labels(pets: list[Pet]) -> dict[str, Tensor]:
     return dict(saved["columns"])
 
 
-def compute_hard_pet_weights(targets: Targets, predictions: dict[str, Tensor]) -> Tensor:
+def compute_hard_pet_weights(is_dog: Tensor, predictions: dict[str, Tensor]) -> Tensor:
     """Sampling weights that favour pets that the model misses or takes for the other species."""
-    species_probabilities = 1 - (predictions["dog_probabilities"] - targets.dog).abs()
+    species_probabilities = 1 - (predictions["dog_probabilities"] - is_dog).abs()
     miss_probabilities = 1 - predictions["presences"] * species_probabilities
     return 1 + (MAX_HARD_PET_WEIGHT - 1) * (miss_probabilities / MAX_MISS_PROBABILITY).clamp(max=1)
 

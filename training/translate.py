@@ -49,6 +49,8 @@ def _layer(module: Any, x: tf.Tensor) -> tf.Tensor:
             return tf.nn.relu6(x)
         case nn.Upsample():
             return tf.image.resize(x, [x.shape[1] * 2, x.shape[2] * 2])
+        case nn.MaxPool2d(stride=1):
+            return tf.nn.max_pool2d(x, module.kernel_size, 1, "SAME")
         case nn.AdaptiveAvgPool2d():
             return tf.reduce_mean(x, [1, 2], keepdims=True)
         case nn.Flatten():
@@ -66,7 +68,7 @@ class _Replay(fx.Interpreter):
         return _layer(self.fetch_attr(target), *args)
 
     def call_method(self, target: Any, args: Any, kwargs: Any) -> tf.Tensor:
-        if target == "detach":
+        if target in ("detach", "float"):
             return args[0]
         raise NotImplementedError(f"No TensorFlow form for .{target}()")
 

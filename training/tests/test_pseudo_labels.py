@@ -76,10 +76,10 @@ def test_a_pet_on_its_feet_may_be_standing_or_walking():
     [(1.0, 0.0, 1), (0.3, 0.0, MAX_HARD_PET_WEIGHT), (1.0, 0.7, MAX_HARD_PET_WEIGHT)],
 )
 def test_a_cat_is_oversampled_if_missed_or_taken_for_a_dog(presence, dog_probability, expected):
-    cat = replace(UNLABELLED, dog=torch.zeros(1))
+    is_dog = torch.zeros(1)
     predictions = {
         "presences": torch.tensor([presence]),
         "dog_probabilities": torch.tensor([dog_probability]),
     }
 
-    assert compute_hard_pet_weights(cat, predictions).item() == expected
+    assert compute_hard_pet_weights(is_dog, predictions).item() == expected
