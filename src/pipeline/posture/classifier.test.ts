@@ -40,7 +40,15 @@ test('a model that flickers between two postures settles on the likelier', async
     [{ walking: 0.8, standing: 0.15 }, 3],
     [{ walking: 0.3, standing: 0.65 }, 1],
   ];
-  const { changes } = await classifyRuns([...flicker, ...flicker]);
+  const { changes } = await classifyRuns([...flicker, ...flicker, ...flicker]);
+  expect(changes).toEqual(['walking']);
+});
+
+test('a walking pet is not read as standing before its window shows motion', async () => {
+  const { changes } = await classifyRuns([
+    [STANDING, 4],
+    [{ walking: 0.7, standing: 0.25 }, 11],
+  ]);
   expect(changes).toEqual(['walking']);
 });
 

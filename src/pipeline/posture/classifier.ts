@@ -2,6 +2,7 @@ import { POSTURES, type PostureClass } from '../types';
 import type { RunModel } from '../vision/models';
 import type { Observation } from '../vision/observe';
 import { PostureFilter } from './filter';
+import { mergeGaitsInShortWindow } from './gait';
 import { RiseDetector } from './rise';
 import { Settler } from './settle';
 import { createWindow } from './window';
@@ -22,8 +23,10 @@ export class PostureClassifier {
   }
 
   async addObservation(observation: Observation): Promise<void> {
-    const probabilities = await this.runModel([this.slideWindow(observation)]);
-    const filtered = this.filter.addSample(probabilities, observation.t);
+    const { rows, durationMs } = this.slideWindow(observation);
+    const probabilities = await this.runModel([rows]);
+    const likelihoods = mergeGaitsInShortWindow(probabilities, durationMs);
+    const filtered = this.filter.addSample(likelihoods, observation.t);
     this.settler.add(this.riseDetector.addSample(filtered));
     this.confidence = this.posture ? probabilities[POSTURES.indexOf(this.posture)] : 0;
   }

@@ -8,7 +8,7 @@ const clockAt = (t: number) => ({ t, values: Float32Array.of(t) });
 test('a part-filled window repeats its first observation', () => {
   const slide = createWindow();
   slide(clockAt(1000));
-  expect([...slide(clockAt(1067))].map(Math.round)).toEqual([
+  expect([...slide(clockAt(1067)).rows].map(Math.round)).toEqual([
     1000, 1000, 1000, 1000, 1000, 1000, 1000, 1067,
   ]);
 });
@@ -18,7 +18,7 @@ test('rows are a sample apart at any frame rate, and none is older than half a s
     fc.property(fc.array(fc.integer({ min: 0, max: 700 }), { minLength: 1 }), (gaps) => {
       const slide = createWindow();
       const times = gaps.map((_, index) => gaps.slice(0, index + 1).reduce((a, b) => a + b));
-      const rows = times.map((t) => slide(clockAt(t))).at(-1)!;
+      const { rows } = times.map((t) => slide(clockAt(t))).at(-1)!;
       const now = times.at(-1)!;
       const oldest = times.find((t) => now - t <= 500)!;
       rows.forEach((t, row) =>

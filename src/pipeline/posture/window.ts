@@ -6,12 +6,19 @@ export const WINDOW_ROWS = 8;
 
 type Timed = Pick<Observation, 't' | 'values'>;
 
+export interface PostureWindow {
+  /** The posture model's input: rows a sample apart, oldest first. */
+  rows: Float32Array;
+  /** From the oldest observation in the window to the newest. */
+  durationMs: number;
+}
+
 /**
- * Returns a function that adds an observation and gives the last half second as the posture model's
- * input: rows a sample apart, oldest first. Rows are blended by time, so a slow phone's window moves
- * like a fast one's, and a part-filled window repeats its first observation.
+ * Returns a function that adds an observation and gives the last half second. Rows are blended by
+ * time, so a slow phone's window moves like a fast one's, and a part-filled window repeats its first
+ * observation.
  */
-export function createWindow(): (observation: Timed) => Float32Array {
+export function createWindow(): (observation: Timed) => PostureWindow {
   let recent: Timed[] = [];
   return (observation) => {
     recent = recent.filter(({ t }) => observation.t - t <= WINDOW_MS);
@@ -27,6 +34,6 @@ export function createWindow(): (observation: Timed) => Float32Array {
       for (let i = 0; i < width; i++)
         rows[row * width + i] = after[i] + (before[i] - after[i]) * back;
     }
-    return rows;
+    return { rows, durationMs: observation.t - recent[0].t };
   };
 }
