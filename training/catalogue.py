@@ -13,7 +13,8 @@ from coco import COCO_SET, parse_pet_boxes, read_coco_photos
 from extra_data import read_extra_clips, read_extra_photos
 from names import DATA, KEYPOINTS, LABELS
 
-# To leave a set out of training, name it here as its rows' ids begin ("oxford_pets"), or "clips".
+# To leave a set out of training, name it here as its rows' ids begin ("oxford_pets").
+# "clips" can be left out of the detector and the keypoint model, but the posture model needs them.
 EXCLUDED_SETS: tuple[str, ...] = ()
 
 # Model-labelled: a photo's key, the pet's corners and its postures.

@@ -11,12 +11,15 @@ from fit import create_fine_tuning_run, fit
 from networks import DETECTOR_SIDE, DETECTOR_STRIDE, Detector, cell_centres
 from pets import Pet, gather_pets
 from pretrained import CALIBRATION_IMAGE_COUNT, load_imagenet_weights
-from pseudo_labels import PSEUDO_LABELS_PATH, compute_hard_pet_weights, read_pseudo_labels
+from pseudo_labels import read_hard_pet_weights
 from scenes import Scenes, pets_by_picture, plain_scenes, random_scenes
 
 CELLS = cell_centres(DETECTOR_SIDE // DETECTOR_STRIDE).to(DEVICE)
 HALF_CELL = DETECTOR_STRIDE / DETECTOR_SIDE
 PET_FREE_SHARE = 0.24
+# These sets show pets in whole scenes, as the camera will. The others are mostly portraits.
+SCENE_SETS = ("voc", "coco", "clips")
+SCENE_WEIGHT = 2.5
 
 
 def decode_grid(grid: Tensor) -> tuple[Tensor, Tensor, Tensor]:
@@ -76,11 +79,9 @@ def _figures(network: nn.Module, bank: Bank, table: Tensor, pictures: Tensor) ->
 
 def _compute_positive_weights(bank: Bank, pets: list[Pet]) -> Tensor:
     """Each picture gets the sampling weight of its hardest pet, or 0 if it has no pet."""
-    is_dog = floats([pet.species == "dog" for pet in pets])
     pictures = torch.tensor([pet.picture for pet in pets], device=DEVICE)
-    weights = torch.ones_like(is_dog)
-    if PSEUDO_LABELS_PATH.exists():
-        weights = compute_hard_pet_weights(is_dog, read_pseudo_labels(pets))
+    weights = read_hard_pet_weights(pets)
+    weights *= floats([SCENE_WEIGHT if pet.name.startswith(SCENE_SETS) else 1 for pet in pets])
     return weights.new_zeros(len(bank.pictures)).scatter_reduce(0, pictures, weights, "amax")
 
 

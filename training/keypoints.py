@@ -14,8 +14,8 @@ from pose_loss import pose_figures, pose_loss
 from pretrained import CALIBRATION_IMAGE_COUNT, load_imagenet_weights
 from pseudo_labels import (
     PSEUDO_LABELS_PATH,
-    compute_hard_pet_weights,
     fill_missing_labels,
+    read_hard_pet_weights,
     read_pseudo_labels,
 )
 from targets import Targets, decoys, labelled_targets
@@ -26,10 +26,11 @@ DEGRADED_SHARE = 0.85
 CLASS_BALANCE_EXPONENT = 0.4
 
 
-def _compute_sampling_weights(bank: Bank, targets: Targets) -> Tensor:
-    """Cats and dogs get half each. Rare postures and pets with more labels are oversampled."""
+def _compute_sampling_weights(bank: Bank, targets: Targets, hard_pet_weights: Tensor) -> Tensor:
+    """Each species gets half. Rare postures, hard pets and well-labelled pets are oversampled."""
     has_label, has_known_posture = targets.body.sum(1), targets.body[:, :-1].sum(1)
-    weights = 0.3 + 0.4 * has_label + has_known_posture + 5 * targets.trust.mean(1)
+    weights = 0.4 * has_label + has_known_posture + 5 * targets.trust.mean(1)
+    weights += 0.3 * hard_pet_weights**1.75
     weights *= 1 + 2 * targets.tilted.nan_to_num()
     # The frames of one clip are near duplicates.
     weights *= torch.where(targets.from_clip, 0.6, 1)
@@ -60,11 +61,9 @@ def train_keypoints(
     positives = labelled_targets(bank, pets)
     negatives, negative_weights = decoys(bank, pets)
     negative_weights *= ~negatives.validation
-    positive_weights = _compute_sampling_weights(bank, positives)
+    positive_weights = _compute_sampling_weights(bank, positives, read_hard_pet_weights(pets))
     if PSEUDO_LABELS_PATH.exists():
-        predictions = read_pseudo_labels(pets)
-        positive_weights *= compute_hard_pet_weights(positives.dog, predictions).sqrt()
-        positives = fill_missing_labels(positives, predictions)
+        positives = fill_missing_labels(positives, read_pseudo_labels(pets))
     weights = torch.cat(
         [
             positive_weights / positive_weights.sum() * (1 - NEGATIVE_SHARE),

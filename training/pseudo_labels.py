@@ -72,6 +72,14 @@ def compute_hard_pet_weights(is_dog: Tensor, predictions: dict[str, Tensor]) -> 
     return 1 + (MAX_HARD_PET_WEIGHT - 1) * (miss_probabilities / MAX_MISS_PROBABILITY).clamp(max=1)
 
 
+def read_hard_pet_weights(pets: list[Pet]) -> Tensor:
+    """Every weight is 1 until the `pseudo-labels` step has run."""
+    is_dog = floats([pet.species == "dog" for pet in pets])
+    if not PSEUDO_LABELS_PATH.exists():
+        return torch.ones_like(is_dog)
+    return compute_hard_pet_weights(is_dog, read_pseudo_labels(pets))
+
+
 def fill_missing_labels(targets: Targets, predictions: dict[str, Tensor]) -> Targets:
     """Adds the confident predictions where `targets` has no label."""
     use_point = (
