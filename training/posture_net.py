@@ -12,8 +12,8 @@ from networks import POINTS, POSE_LOGITS
 # Where each part of a row starts: places in pixels, then logits.
 CORNERS_AT = POINTS * 2
 VISIBLE_AT = CORNERS_AT + 4
-DOG_AT = VISIBLE_AT + POINTS + 1
-BODY_AT = DOG_AT + 2
+TILT_AT = VISIBLE_AT + POINTS + 2
+BODY_AT = TILT_AT + 1
 ROW = VISIBLE_AT + sum(POSE_LOGITS)
 THROAT = KEYPOINTS.index("throat")
 FORELEGS = slice(KEYPOINTS.index("left_front_upper"), KEYPOINTS.index("left_back_upper"))
@@ -29,20 +29,34 @@ STRIDE_PAIRS = [
         ("right_front_paw", "right_front_upper"),
     )
 ]
-EVIDENCE = len(BODY_POSTURES) + 2
+# The slope of the back, and how high the shoulders and the hips are above the paws.
+HEIGHT_PAIRS = [
+    (KEYPOINTS.index(upper), KEYPOINTS.index(lower))
+    for upper, lower in (
+        ("withers", "tail_base"),
+        ("withers", "left_front_paw"),
+        ("withers", "right_front_paw"),
+        ("tail_base", "left_back_paw"),
+        ("tail_base", "right_back_paw"),
+    )
+]
+EVIDENCE = len(BODY_POSTURES) + 1
+# The app's filter adds up the evidence over time, so averaging more rows would only delay it.
+EVIDENCE_ROW_COUNT = 3
 # Added to the logits, as chosen by validation and by cross-validation on the training clips.
 LOGIT_BIASES = {
-    "walking": 1.0,
+    "standing": 0.5,
+    "walking": 0.8,
     "getting_up": 0.5,
-    "stretching": 1.0,
-    "crouching": 0.7,
+    "stretching": 1.8,
+    "crouching": 1.0,
     "head_tilt": 1.7,
     "unknown": -1.5,
 }
 
 
 def describe(window: Any, ops: Any) -> tuple[Any, Any, Any]:
-    """A window's evidence, face and motion, free of the pet's place and size.
+    """A window's evidence, geometry and motion, free of the pet's place and size.
 
     `ops` is torch in training and TensorFlow's NumPy interface in the exported file.
     """
@@ -55,9 +69,11 @@ def describe(window: Any, ops: Any) -> tuple[Any, Any, Any]:
     seen = ops.mean(ops.tanh(window[:, :, VISIBLE_AT : VISIBLE_AT + POINTS] / 2), axis=1) / 2 + 0.5
 
     odds = ops.exp(window[:, :, BODY_AT:])
-    body = ops.mean(ops.log(odds / ops.sum(odds, axis=2, keepdims=True) + 0.005), axis=1)
-    hints = ops.mean(ops.tanh(window[:, :, DOG_AT:BODY_AT] / 5), axis=1)
-    evidence = ops.concatenate([body + 3, hints[:, :1], hints[:, 1:] * 5 + 2], 1)
+    body_probabilities = odds / ops.sum(odds, axis=2, keepdims=True)
+    body = ops.mean(ops.log(body_probabilities[:, -EVIDENCE_ROW_COUNT:] + 0.005), axis=1)
+    tilt = ops.mean(ops.tanh(window[:, :, TILT_AT:BODY_AT] / 5), axis=1)
+    # The species is not an input, so that a posture that is rare in one is learned from the other.
+    evidence = ops.concatenate([body + 3, tilt * 5 + 2], 1)
 
     def normalise_vector(line: Any) -> Any:
         return line / ops.sqrt(ops.sum(line * line, axis=1, keepdims=True) + 1e-3)
@@ -89,7 +105,7 @@ def describe(window: Any, ops: Any) -> tuple[Any, Any, Any]:
         *(pace(centre, lag) for lag in (1, 4, 7)),
         ops.mean(seen[:, FORELEGS.start :], axis=1, keepdims=True),
         ops.tanh(change(spread) * 2) * 2,
-        change(odds / ops.sum(odds, axis=2, keepdims=True)) * 2,
+        change(body_probabilities) * 2,
     ]
     still = ops.mean(shape, axis=1)
     across = normalise_vector(still[:, 1] + still[:, 3] - still[:, 2] - still[:, 4])
@@ -97,34 +113,34 @@ def describe(window: Any, ops: Any) -> tuple[Any, Any, Any]:
     # A tilt is the head's roll against the chest; a rolled phone turns both alike.
     roll = ops.sum(across * down, axis=1, keepdims=True)
     angles = ops.abs(ops.concatenate([across, down, roll], 1)) * 4 - 2
+    heights = [(still[:, lower, 1:] - still[:, upper, 1:]) * 3 for upper, lower in HEIGHT_PAIRS]
     # Given the whole skeleton's shape, the model learns to recognise the training clips.
-    face = ops.concatenate([seen[:, :HEAD_POINTS], angles], 1)
-    return evidence, face, ops.concatenate(motion, 1)
+    geometry = ops.concatenate([seen[:, :HEAD_POINTS], angles, *heights], 1)
+    return evidence, geometry, ops.concatenate(motion, 1)
 
 
 class PostureNet(nn.Module):
-    """Starts from each frame's own evidence, and learns how face and motion should move it."""
+    """Starts from each frame's own evidence, and learns how geometry and motion change it."""
 
     def __init__(self) -> None:
         super().__init__()
-        _, face, motion = (
+        _, geometry, motion = (
             part.shape[1] for part in describe(torch.zeros(1, WINDOW_ROWS, ROW), torch)
         )
         self.direct = nn.Linear(EVIDENCE, len(POSTURES))
         with torch.no_grad():
             self.direct.weight.zero_()
-            for column, name in enumerate([*BODY_POSTURES, None, "head_tilt"]):
-                if name:
-                    self.direct.weight[POSTURES.index(name), column] = 1
+            for column, name in enumerate([*BODY_POSTURES, "head_tilt"]):
+                self.direct.weight[POSTURES.index(name), column] = 1
         self.evidence = nn.Linear(EVIDENCE, 96)
-        self.face = nn.Linear(face, 96)
+        self.geometry = nn.Linear(geometry, 96)
         self.motion = nn.Sequential(nn.Dropout(0.1), nn.Linear(motion, 96))
         self.correct = nn.Sequential(
             nn.ReLU(), nn.Dropout(0.2), nn.Linear(96, 64), nn.ReLU(), nn.Linear(64, len(POSTURES))
         )
 
-    def forward(self, evidence: Tensor, face: Tensor, motion: Tensor) -> Tensor:
-        mixed = self.evidence(evidence) + self.face(face) + self.motion(motion)
+    def forward(self, evidence: Tensor, geometry: Tensor, motion: Tensor) -> Tensor:
+        mixed = self.evidence(evidence) + self.geometry(geometry) + self.motion(motion)
         return self.direct(evidence) + self.correct(mixed)
 
 

@@ -48,6 +48,13 @@ const RISES = [
     postures: ['sitting', 'standing'],
   },
   {
+    who: 'a terrier filmed from above in a dim room',
+    camera: 'dog-yorkie-sit-to-stand',
+    cameraSize: PORTRAIT,
+    species: 'dog',
+    postures: ['sitting', 'standing'],
+  },
+  {
     who: 'a cat',
     camera: drawnOut('cat-loaf-sits-up-strawberry', [0, 2.5, 3.5, 7.2]),
     cameraSize: { width: 640, height: 480 },

@@ -60,6 +60,14 @@ test('half a second of weak evidence does not change the posture', async () => {
   expect(changes).toEqual(['sitting']);
 });
 
+test('a few steps settle as walking, even on weak evidence', async () => {
+  const { changes } = await classifyRuns([
+    [STANDING, 15],
+    [{ walking: 0.7, standing: 0.25 }, 10],
+  ]);
+  expect(changes).toEqual(['standing', 'walking']);
+});
+
 test("the confidence is the model's own probability", async () => {
   const { confidence } = await classifyRuns([[{ lying: 0.7, sitting: 0.25 }, 15]]);
   expect(confidence).toBeCloseTo(0.7);

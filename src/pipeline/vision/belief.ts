@@ -5,13 +5,13 @@ import type { Observation } from './observe';
 // The two models' logits are pooled with weights fitted on validation photos.
 const PRESENCE_WEIGHT = 0.5;
 const DETECTOR_WEIGHT = 1.4;
-const DOUBT = 0.3;
+const DOUBT = 0.8;
 /**
  * A track's prior keeps it alive through blurred or occluded frames. It grows only with logits above
  * `CONFIDENT_LOGIT`, so that one false positive does not sustain a track.
  */
-const MAX_PRIOR_LOGIT = 3;
-const CONFIDENT_LOGIT = 0.9;
+const MAX_PRIOR_LOGIT = 3.5;
+const CONFIDENT_LOGIT = 0.4;
 const PRIOR_GROWTH_RATE = 0.25;
 /** What a detector that sees nothing here counts as. */
 const UNSEEN_LOGIT = -1.5;
