@@ -8,7 +8,7 @@ from bank import Bank
 from crops import plain_crops
 from device import DEVICE, half_precision
 from names import ON_FEET_INDICES, SPECIES
-from networks import HEATMAP_REACH, POINTS, Pose, compute_axis_centres, read_pose
+from networks import HEATMAP_REACH, POINTS, Pose, cell_centres, compute_axis_centres, read_pose
 from targets import Targets
 
 HEATMAP_SPREAD = 0.065
@@ -32,7 +32,7 @@ def pose_loss(pose: Pose, targets: Targets) -> Tensor:
     wanted = (down[..., None] * across[..., None, :]).flatten(2)
     log_probabilities = pose.heatmaps.flatten(2).log_softmax(2)
     spread = F.kl_div(log_probabilities, wanted, reduction="none").sum(2)
-    mean_places = log_probabilities.exp() @ torch.cartesian_prod(steps, steps).flip(1)
+    mean_places = log_probabilities.exp() @ cell_centres(len(steps)).to(DEVICE) * HEATMAP_REACH
     # Any mix of a label's accepted postures is correct.
     body = -((targets.body * pose.body.softmax(1)).sum(1) + 1e-4).log()
     return (
