@@ -9,6 +9,11 @@ from torch import Tensor, nn
 from names import BODY_POSTURES, HEAD_POINTS, KEYPOINTS, POSTURES, WINDOW_ROWS
 from networks import POINTS, POSE_LOGITS
 
+
+def _get_index_pairs(*name_pairs: tuple[str, str]) -> list[tuple[int, int]]:
+    return [(KEYPOINTS.index(first), KEYPOINTS.index(second)) for first, second in name_pairs]
+
+
 # Where each part of a row starts: places in pixels, then logits.
 CORNERS_AT = POINTS * 2
 VISIBLE_AT = CORNERS_AT + 4
@@ -20,26 +25,20 @@ FORELEGS = slice(KEYPOINTS.index("left_front_upper"), KEYPOINTS.index("left_back
 HIND_LEGS = slice(FORELEGS.stop, POINTS)
 BODY_PARTS = (slice(HEAD_POINTS), slice(HEAD_POINTS, FORELEGS.start), FORELEGS, HIND_LEGS)
 # Keypoints that move relative to each other during a stride.
-STRIDE_PAIRS = [
-    (KEYPOINTS.index(first), KEYPOINTS.index(second))
-    for first, second in (
-        ("left_front_paw", "right_front_paw"),
-        ("left_back_paw", "right_back_paw"),
-        ("left_front_paw", "left_front_upper"),
-        ("right_front_paw", "right_front_upper"),
-    )
-]
+STRIDE_PAIRS = _get_index_pairs(
+    ("left_front_paw", "right_front_paw"),
+    ("left_back_paw", "right_back_paw"),
+    ("left_front_paw", "left_front_upper"),
+    ("right_front_paw", "right_front_upper"),
+)
 # The slope of the back, and how high the shoulders and the hips are above the paws.
-HEIGHT_PAIRS = [
-    (KEYPOINTS.index(upper), KEYPOINTS.index(lower))
-    for upper, lower in (
-        ("withers", "tail_base"),
-        ("withers", "left_front_paw"),
-        ("withers", "right_front_paw"),
-        ("tail_base", "left_back_paw"),
-        ("tail_base", "right_back_paw"),
-    )
-]
+HEIGHT_PAIRS = _get_index_pairs(
+    ("withers", "tail_base"),
+    ("withers", "left_front_paw"),
+    ("withers", "right_front_paw"),
+    ("tail_base", "left_back_paw"),
+    ("tail_base", "right_back_paw"),
+)
 EVIDENCE = len(BODY_POSTURES) + 1
 # The app's filter adds up the evidence over time, so averaging more rows would only delay it.
 EVIDENCE_ROW_COUNT = 3
